@@ -1,0 +1,20 @@
+/** A run of chapter text. `wordId` is set when the run links to a word. */
+export interface TextSegment {
+  text: string;
+  wordId?: string;
+}
+
+const LINK_SEPARATOR = /(\[\[[^\]]+\]\])/;
+const LINK = /^\[\[([^|]+)\|(.+)\]\]$/;
+
+function parseSegment(markup: string): TextSegment {
+  const [, wordId, text] = LINK.exec(markup) ?? [];
+  return text === undefined ? { text: markup } : { text, wordId };
+}
+
+/** Splits a chapter's `contextText` into paragraphs of plain and linked segments. */
+export function parseContextText(contextText: string): TextSegment[][] {
+  return contextText
+    .split('\n\n')
+    .map((paragraph) => paragraph.split(LINK_SEPARATOR).filter(Boolean).map(parseSegment));
+}

@@ -1,0 +1,27 @@
+// Only acute and grave accents: removing every combining mark would turn й into и.
+const STRESS_MARKS = /[\u0300\u0301]/g;
+
+const MODERN_LETTERS: Record<string, string> = { ѣ: 'е', і: 'и', ѳ: 'ф', ѵ: 'и' };
+
+/** Removes stress marks, including those in precomposed letters such as ѐ. */
+export function removeStressMarks(text: string): string {
+  return text.normalize('NFD').replace(STRESS_MARKS, '').normalize('NFC');
+}
+
+/** Returns the form that games compare: lower case, no stress marks, ё mapped to е. */
+export function normalizeLetters(text: string): string {
+  return removeStressMarks(text.toLowerCase()).replaceAll('ё', 'е');
+}
+
+/**
+ * Returns the form that search compares. In addition to `normalizeLetters`, it folds historical
+ * letters, a word-final ъ, typographic apostrophes and whitespace.
+ */
+export function createSearchKey(text: string): string {
+  return normalizeLetters(text)
+    .replace(/[ѣіѳѵ]/g, (letter) => MODERN_LETTERS[letter] ?? letter)
+    .replace(/([а-я])ъ(?![а-я])/g, '$1')
+    .replace(/[‘’]/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim();
+}
