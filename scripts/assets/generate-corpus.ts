@@ -7,6 +7,8 @@ import type { Corpus } from '@/lib/corpus/types';
 import { getIconPath } from '@/scripts/corpus/icon-set';
 import { mergeCorpus } from '@/scripts/corpus/merge-corpus';
 import { CORPUS_DIRECTORY, readCorpusFiles } from '@/scripts/corpus/read-corpus-files';
+import { findUnknownIcons } from '@/scripts/corpus/rules/icon-rules';
+import { assertNoViolations } from '@/scripts/corpus/violation';
 
 function collectIconPaths({ chapters, words }: Corpus): Record<string, string> {
   const contentIconNames = [...chapters, ...words].map((entry) => entry.icon);
@@ -18,6 +20,8 @@ function collectIconPaths({ chapters, words }: Corpus): Record<string, string> {
 export async function generateCorpus(outputDirectory: string): Promise<void> {
   const files = readCorpusFiles(CORPUS_DIRECTORY);
   const corpus = mergeCorpus(files);
+  assertNoViolations(findUnknownIcons(files));
+
   const hash = createHash('sha256').update(JSON.stringify(corpus)).digest('hex');
   const contentByFileName = {
     'corpus.json': corpus,

@@ -30,10 +30,10 @@ function createWords(chapterFile: ChapterFile): Word[] {
 export function mergeCorpus({ eras, sources, chapters, schemaViolations }: CorpusFiles): Corpus {
   assertNoViolations(schemaViolations);
   return {
-    eras: eras.toSorted((first, second) => first.order - second.order),
+    eras: [...eras].sort((first, second) => first.order - second.order),
     chapters: chapters.map(createChapter),
     quests: chapters.flatMap(createQuests),
     words: chapters.flatMap(createWords),
-    sources: sources.toSorted((first, second) => first.year - second.year),
+    sources: [...sources].sort((first, second) => first.year - second.year),
   };
 }

@@ -1,7 +1,7 @@
 /** One defect in the corpus. */
 export interface Violation {
-  /** Path of the file or era directory, relative to the corpus directory. */
-  filePath: string;
+  /** Path of the file or era directory, relative to the corpus directory. Absent for a total. */
+  filePath?: string;
   /** The headword, quest id or source id, if the defect belongs to one entry of the file. */
   entryName?: string;
   message: string;
@@ -17,4 +17,11 @@ export function assertNoViolations(violations: Violation[]): void {
   if (violations.length > 0) {
     throw new Error(['Invalid corpus:', ...violations.map(formatViolation)].join('\n'));
   }
+}
+
+/** Prints `violations` and their count. Sets the exit code to 1 if there are any. */
+export function reportViolations(violations: Violation[]): void {
+  for (const line of violations.map(formatViolation).sort()) console.log(line);
+  console.log(`Violations: ${violations.length}`);
+  if (violations.length > 0) process.exitCode = 1;
 }
