@@ -8,5 +8,9 @@ import { createAppConfig } from '../app.config';
 export default {
   ...createAppConfig({ isDevelopment: true, rootDirectory: '..' }),
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single', favicon: '../assets/generated/app-icons/favicon.png' },
+  web: {
+    output: 'single',
+    // Absolute, because Expo resolves this path from the working directory.
+    favicon: require.resolve('../assets/generated/app-icons/favicon.png'),
+  },
 } satisfies ExpoConfig;
