@@ -1,0 +1,35 @@
+import type { Difficulty, EraId, Word } from '@/lib/corpus/types';
+import type { Progress } from '@/lib/progress/types';
+
+/** Narrows a game's word pool. A word must satisfy every field that is set. */
+export interface WordFilter {
+  eraId?: EraId;
+  chapterId?: string;
+  difficulty?: Difficulty;
+  wordSetId?: string;
+  isCollectedOnly?: boolean;
+  isFavouritesOnly?: boolean;
+  /** Keeps words whose latest answer was wrong. */
+  isMistakesOnly?: boolean;
+}
+
+export function filterWords(
+  words: readonly Word[],
+  filter: WordFilter,
+  progress: Progress,
+): Word[] {
+  const wordSet = progress.wordSets.find(({ id }) => id === filter.wordSetId);
+  const wordSetIds = new Set(wordSet?.wordIds);
+  return words.filter((word) => {
+    const stored = progress.words[word.id];
+    return (
+      (!filter.eraId || word.eraId === filter.eraId) &&
+      (!filter.chapterId || word.chapterId === filter.chapterId) &&
+      (!filter.difficulty || word.difficulty === filter.difficulty) &&
+      (!filter.wordSetId || wordSetIds.has(word.id)) &&
+      (!filter.isCollectedOnly || stored?.collected) &&
+      (!filter.isFavouritesOnly || stored?.favourite) &&
+      (!filter.isMistakesOnly || stored?.isLastAnswerWrong)
+    );
+  });
+}
