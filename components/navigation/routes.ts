@@ -1,0 +1,13 @@
+import { router } from 'expo-router';
+
+import type { SessionRequest } from '@/lib/games/word-selection';
+
+// `navigate` reuses the top screen if it is the same route, so a double tap opens one screen.
+
+export function openGame(request: SessionRequest): void {
+  router.navigate({ pathname: '/game', params: { request: JSON.stringify(request) } });
+}
+
+export function openWord(wordId: string): void {
+  router.navigate(`/word/${wordId}`);
+}

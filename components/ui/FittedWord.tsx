@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { TEXT_STYLES, type TextVariant } from '@/constants/typography';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { estimateWordWidthEm } from '@/lib/text/text-width';
+
+import { AppText, type AppTextProps, getMaxFontScale } from './AppText';
+
+export interface FittedWordProps extends Omit<AppTextProps, 'children'> {
+  text: string;
+  variant: TextVariant;
+  /** Overrides the variant's font size. */
+  maxFontSize?: number;
+}
+
+/** Shows one Russian word on one line, reducing the font size until it fits the parent's width. */
+export function FittedWord({
+  text,
+  variant,
+  maxFontSize = TEXT_STYLES[variant].fontSize,
+  maxFontSizeMultiplier,
+  style,
+  ...textProps
+}: FittedWordProps): ReactElement {
+  const [size, handleLayout] = useMeasuredSize();
+  const { fontScale } = useWindowDimensions();
+  const fontSize = Math.min(
+    maxFontSize * Math.min(fontScale, maxFontSizeMultiplier ?? getMaxFontScale(variant)),
+    size ? Math.floor(size.width / estimateWordWidthEm(text)) : Infinity,
+  );
+  const lineHeight = (fontSize * TEXT_STYLES[variant].lineHeight) / TEXT_STYLES[variant].fontSize;
+  return (
+    <View style={styles.container} onLayout={handleLayout}>
+      <AppText
+        variant={variant}
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={[{ fontSize, lineHeight }, style]}
+        {...textProps}
+      >
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { alignSelf: 'stretch' } });

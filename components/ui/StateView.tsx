@@ -1,0 +1,69 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/dimensions';
+import { usePalette } from '@/hooks/useAppearance';
+import { useWindowClass } from '@/hooks/useWindowClass';
+
+import { AppText } from './AppText';
+import { Disc } from './Disc';
+import { Pictogram } from './Pictogram';
+
+interface StateViewProps {
+  pictogram: string;
+  /** Marks the state as a failure with a red badge. */
+  errorIcon?: LucideIcon;
+  title: string;
+  message: string;
+  /** Actions or details below the message. */
+  children?: ReactNode;
+}
+
+/** The layout of every empty, denied and error state. */
+export function StateView({
+  pictogram,
+  errorIcon: ErrorIcon,
+  title,
+  message,
+  children,
+}: StateViewProps): ReactElement {
+  const palette = usePalette();
+  const size = useWindowClass().isCompactHeight ? 96 : 156;
+  return (
+    <View style={styles.container}>
+      <View style={styles.artwork}>
+        <Disc size={size} color={palette.panel} ringColor={palette.panelBorder}>
+          <Pictogram name={pictogram} size={size * 0.6} color={palette.rewardText} />
+        </Disc>
+        {ErrorIcon && (
+          <Disc size={size / 3} color={palette.error} style={styles.errorBadge}>
+            <ErrorIcon size={size / 6} color={palette.onPrimary} />
+          </Disc>
+        )}
+      </View>
+      <AppText role="heading" variant="heading" isCentered>
+        {title}
+      </AppText>
+      <AppText color="textMuted" isCentered>
+        {message}
+      </AppText>
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 420,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.lg,
+  },
+  artwork: { alignSelf: 'center', marginBottom: SPACING.sm },
+  errorBadge: { position: 'absolute', right: SPACING.xs, bottom: SPACING.xs },
+  actions: { gap: SPACING.sm, marginTop: SPACING.sm },
+});

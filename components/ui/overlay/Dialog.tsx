@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/AppText';
+import { Entrance } from '@/components/ui/motion/Entrance';
+import { RADIUS, SPACING } from '@/constants/dimensions';
+import { createStyleHook } from '@/hooks/create-style-hook';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import { Overlay } from './Overlay';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  onDismiss: () => void;
+  /** Fields and buttons. */
+  children: ReactNode;
+}
+
+/** A centred confirmation. It is open while it is mounted. */
+export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactElement {
+  const styles = useStyles();
+  useAnnouncement(title);
+  return (
+    <Overlay onDismiss={onDismiss}>
+      <SafeAreaView pointerEvents="box-none" style={styles.container}>
+        <Entrance effect="zoom" role="alertdialog" style={styles.dialog}>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            {message !== undefined && <AppText color="textMuted">{message}</AppText>}
+            {children}
+          </ScrollView>
+        </Entrance>
+      </SafeAreaView>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 420,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: palette.surface,
+    overflow: 'hidden',
+  },
+  content: { gap: SPACING.md, padding: 20 },
+}));

@@ -1,0 +1,45 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { TextField } from '@/components/ui/TextField';
+
+interface TypedConfirmationProps {
+  confirmLabel: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** The field and buttons of a dialog that erases data. Case and outer spaces are ignored. */
+export function TypedConfirmation({
+  confirmLabel,
+  onConfirm,
+  onCancel,
+}: TypedConfirmationProps): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const word = t('common.confirmationWord');
+  return (
+    <>
+      <TextField
+        label={t('common.confirmationPrompt', { word })}
+        value={text}
+        onChangeText={setText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <ButtonRow
+        buttons={[
+          { label: t('common.cancel'), variant: 'secondary', onPress: onCancel },
+          {
+            label: confirmLabel,
+            variant: 'destructive',
+            isDisabled: text.trim().toLowerCase() !== word,
+            onPress: onConfirm,
+          },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { createContext, useContext } from 'react';
+
+import { type Palette, PALETTES, type ThemeName } from '@/constants/palette';
+
+export interface AppAppearance {
+  themeName: ThemeName;
+  /** The system's Reduce Motion setting. Movement becomes a fade when it is on. */
+  isMotionReduced: boolean;
+}
+
+export const AppearanceContext = createContext<AppAppearance>({
+  themeName: 'light',
+  isMotionReduced: false,
+});
+
+export function useAppearance(): AppAppearance {
+  return useContext(AppearanceContext);
+}
+
+export function usePalette(): Palette {
+  return PALETTES[useAppearance().themeName];
+}

@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { RoundOutcome } from '@/lib/games/session-summary';
+
+import { useAnnouncement } from './useAnnouncement';
+import { useFeedback } from './useFeedback';
+import { useLanguage } from './useLanguage';
+
+/** Marks each new `outcome` with a sound, a haptic and a screen-reader announcement. */
+export function useOutcomeFeedback(outcome: RoundOutcome | undefined): void {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const playFeedback = useFeedback();
+  const verdict = outcome?.isCorrect ? 'correct' : 'wrong';
+
+  useEffect(() => {
+    if (outcome) {
+      playFeedback(outcome.isNewlyCollected ? 'collected' : verdict);
+    }
+  }, [outcome, verdict, playFeedback]);
+
+  useAnnouncement(
+    outcome &&
+      t(`games.announcement.${verdict}`, {
+        headword: outcome.word.headword,
+        meaning: outcome.word.meaning[language],
+      }),
+  );
+}
