@@ -1,0 +1,5 @@
+export { StackNavigator as default } from '@/components/navigation/StackNavigator';
+export { RenderErrorScreen as ErrorBoundary } from '@/components/root/RenderErrorScreen';
+
+/** Keeps the tabs below every other screen, so that Back always has a destination. */
+export const unstable_settings = { anchor: '(tabs)' };

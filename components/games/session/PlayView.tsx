@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { LeaveGuard } from '@/components/navigation/LeaveGuard';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
+import { Entrance } from '@/components/ui/motion/Entrance';
+import { Screen } from '@/components/ui/Screen';
+import { useOutcomeFeedback } from '@/hooks/useOutcomeFeedback';
+import { isBoardComplete } from '@/lib/games/board';
+import type { SessionStore } from '@/store/session-store';
+
+import { BOARD_VIEWS } from './board-components';
+import { BoardCompletePanel } from './BoardCompletePanel';
+import { RoundFeedbackPanel } from './RoundFeedbackPanel';
+import { SessionHeader } from './SessionHeader';
+
+interface PlayViewProps {
+  store: SessionStore;
+}
+
+/** The shell around every board: header, feedback panel and the confirmation before leaving. */
+export function PlayView({ store }: PlayViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { session, board, boardIndex, outcomes, dispatchAction, advanceBoard, leaveSession } =
+    useStore(store);
+  const lastOutcome = outcomes.at(-1);
+  const isComplete = isBoardComplete(board);
+  const BoardView = BOARD_VIEWS[session.gameType];
+  useOutcomeFeedback(lastOutcome);
+
+  return (
+    <View style={styles.fill}>
+      <Screen
+        isScrollable={false}
+        header={<SessionHeader session={session} answerCount={outcomes.length} />}
+      >
+        <DoubleTapGuard key={boardIndex} style={styles.fill}>
+          <Entrance effect="fade" style={styles.fill}>
+            <BoardView board={board} dispatchAction={dispatchAction} />
+          </Entrance>
+        </DoubleTapGuard>
+      </Screen>
+      {isComplete && board.words.length === 1 && lastOutcome && (
+        <RoundFeedbackPanel
+          outcome={lastOutcome}
+          gameType={session.gameType}
+          onContinue={advanceBoard}
+        />
+      )}
+      {isComplete && board.words.length > 1 && (
+        <BoardCompletePanel board={board} onContinue={advanceBoard} />
+      )}
+      {session.status !== 'finished' && (
+        <LeaveGuard
+          title={t('games.leave.title')}
+          message={t('games.leave.message')}
+          onLeave={leaveSession}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

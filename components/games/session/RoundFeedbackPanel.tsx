@@ -1,0 +1,98 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Disc } from '@/components/ui/Disc';
+import { Pictogram } from '@/components/ui/Pictogram';
+import { InlineHeadword } from '@/components/word/InlineHeadword';
+import { SPACING } from '@/constants/dimensions';
+import { usePalette } from '@/hooks/useAppearance';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useCorpus } from '@/hooks/useProgress';
+import type { GameType } from '@/lib/corpus/types';
+import type { RoundOutcome } from '@/lib/games/session-summary';
+import { XP_REWARDS } from '@/lib/progress/xp';
+import { getFirstSentence } from '@/lib/text/sentences';
+
+import { FeedbackPanel } from './FeedbackPanel';
+
+interface RoundFeedbackPanelProps {
+  outcome: RoundOutcome;
+  gameType: GameType;
+  onContinue: () => void;
+}
+
+function getOutcomeKey(outcome: RoundOutcome): 'learned' | 'collected' | 'correct' | 'wrong' {
+  if (outcome.isNewlyLearned) {
+    return 'learned';
+  }
+  if (outcome.isNewlyCollected) {
+    return 'collected';
+  }
+  return outcome.isCorrect ? 'correct' : 'wrong';
+}
+
+/** Teaches the word of the round that just ended: its icon, meaning and one line of history. */
+export function RoundFeedbackPanel({
+  outcome,
+  gameType,
+  onContinue,
+}: RoundFeedbackPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const palette = usePalette();
+  const { word, isCorrect } = outcome;
+  const era = useCorpus().getEra(word.eraId);
+  const color = isCorrect ? 'primary' : 'error';
+  return (
+    <FeedbackPanel color={isCorrect ? 'primaryContainer' : 'errorContainer'}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.header}>
+          <Disc size={52} color={palette.surface}>
+            <Pictogram name={word.icon} size={34} color={palette[color]} />
+          </Disc>
+          <View style={styles.verdict}>
+            <AppText role="heading" variant="heading" color={color} maxFontSizeMultiplier={1.3}>
+              {t(isCorrect ? 'games.verdict.correct' : 'games.verdict.wrong')}
+            </AppText>
+            <AppText variant="caption" color="textMuted">
+              {gameType === 'timeline'
+                ? t('games.outcome.era', { era: era.title[language] })
+                : t(`games.outcome.${getOutcomeKey(outcome)}`)}
+            </AppText>
+          </View>
+          {isCorrect && (
+            <Badge
+              icon={Sparkles}
+              text={`+${XP_REWARDS.correctAnswer}`}
+              label={t('common.xpGain', { xp: XP_REWARDS.correctAnswer })}
+            />
+          )}
+        </View>
+        <AppText variant="subheading">
+          <InlineHeadword word={word} />
+          <AppText variant="bodyBold">{` — ${word.meaning[language]}`}</AppText>
+        </AppText>
+        <AppText variant="reading" style={styles.history}>
+          {getFirstSentence(word.context[language])}
+        </AppText>
+      </ScrollView>
+      <Button
+        label={t('games.continue')}
+        variant={isCorrect ? 'primary' : 'destructive'}
+        onPress={onContinue}
+      />
+    </FeedbackPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginBottom: SPACING.xs },
+  verdict: { flex: 1 },
+  history: { fontSize: 15, lineHeight: 22 },
+});

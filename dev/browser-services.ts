@@ -1,0 +1,41 @@
+import { randomUUID } from 'expo-crypto';
+
+import { createSeededRandom } from '@/lib/random';
+import { systemClock } from '@/services/clock';
+import { bundledCorpus } from '@/services/database/bundled-corpus';
+import { createExpoSqlDriver } from '@/services/database/expo-sql-driver';
+import { createSqlRepository } from '@/services/database/sql-repository';
+import { createExpoFeedbackPlayer } from '@/services/feedback/expo-feedback-player';
+import type { Services } from '@/services/services';
+
+import { createHuntStandIns } from './hunt/hunt-stand-ins';
+import { createSampleRepository } from './samples/sample-progress';
+
+/**
+ * Creates the services of the browser preview. The `seed` query parameter makes the games
+ * repeatable, and `sample` replaces the stored progress with a sample.
+ */
+export function createBrowserServices(): Services {
+  const url = new URL(window.location.href);
+  const seed = url.searchParams.get('seed');
+  const sampleName = url.searchParams.get('sample');
+  const driver = createExpoSqlDriver();
+  const services: Services = {
+    ...createHuntStandIns(),
+    repository: createSqlRepository(driver, bundledCorpus),
+    clock: systemClock,
+    random: seed === null ? Math.random : createSeededRandom(Number(seed)),
+    createId: randomUUID,
+    feedbackPlayer: createExpoFeedbackPlayer(),
+    setSystemTheme(theme) {
+      document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+    },
+  };
+  if (sampleName === null) {
+    return services;
+  }
+  // Without the parameter, a reload keeps the progress made on top of the sample.
+  url.searchParams.delete('sample');
+  window.history.replaceState(null, '', url);
+  return { ...services, repository: createSampleRepository(services, driver, sampleName) };
+}
