@@ -1,0 +1,28 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import type { Word } from '@/lib/corpus/types';
+import { searchWords } from '@/lib/search/search-words';
+
+interface WordSearch {
+  query: string;
+  setQuery: (query: string) => void;
+  /** Best first. Follows `query` after a delay, and is the `words` array itself for a blank query. */
+  matches: readonly Word[];
+}
+
+const DEBOUNCE_DELAY_MS = 150;
+
+/** Holds a search field's text and its matches among `words`, which must have a stable identity. */
+export function useWordSearch(words: readonly Word[]): WordSearch {
+  const [query, setQuery] = useState('');
+  const [debouncedQuery, setDebouncedQuery] = useState('');
+
+  // A timer is used because `useDeferredValue` can delay typed letters by seconds on iOS.
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedQuery(query), DEBOUNCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [query]);
+
+  const matches = useMemo(() => searchWords(words, debouncedQuery), [words, debouncedQuery]);
+  return { query, setQuery, matches };
+}
