@@ -1,0 +1,41 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { SPACING } from '@/constants/dimensions';
+import { useProgress } from '@/hooks/useProgress';
+
+import { MembershipSheet } from './MembershipSheet';
+import { WordSetEmblem } from './WordSetEmblem';
+
+interface AddToWordSetButtonProps {
+  wordId: string;
+}
+
+/** A card row that counts the sets containing `wordId` and opens the sheet that edits them. */
+export function AddToWordSetButton({ wordId }: AddToWordSetButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const wordSetCount = useProgress(
+    ({ wordSets }) => wordSets.filter(({ wordIds }) => wordIds.includes(wordId)).length,
+  );
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        title={t('sets.membership.add')}
+        subtitle={
+          wordSetCount > 0
+            ? t('sets.membership.count', { count: wordSetCount })
+            : t('sets.membership.hint')
+        }
+        leading={<WordSetEmblem />}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <MembershipSheet wordId={wordId} onClose={() => setIsSheetOpen(false)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: SPACING.sm } });
