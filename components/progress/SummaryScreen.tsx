@@ -20,18 +20,21 @@ interface SummaryScreenProps {
   /** Total XP before and after the activity; crossing a threshold shows the level-up banner. */
   xpBefore: number;
   xpAfter: number;
+  /** Shows the celebration even if no level threshold was crossed. */
+  hasCelebration?: boolean;
   footer: ReactNode;
   /** The details, which are a second column in landscape. */
   children: ReactNode;
 }
 
-/** The layout of the screen that ends a game or a hunt. */
+/** The layout of the screen that ends a game, a hunt or a part of the story. */
 export function SummaryScreen({
   artwork,
   title,
   tiles,
   xpBefore,
   xpAfter,
+  hasCelebration = false,
   footer,
   children,
 }: SummaryScreenProps): ReactElement {
@@ -61,7 +64,7 @@ export function SummaryScreen({
           </View>
         </View>
       </Screen>
-      {isLevelUp && <Celebration />}
+      {(hasCelebration || isLevelUp) && <Celebration />}
     </DoubleTapGuard>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +16,7 @@ interface ScreenProps {
   /** Width limit of the header and the content, in dp, excluding the page margins. */
   maxWidth?: number;
   contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -26,6 +27,7 @@ export function Screen({
   isScrollable = true,
   maxWidth = MAX_CONTENT_WIDTH_DP,
   contentStyle,
+  scrollRef,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -59,7 +61,11 @@ export function Screen({
     >
       {header && <View style={[createColumnStyle(maxWidth), styles.header]}>{header}</View>}
       {isScrollable ? (
-        <ScrollView contentContainerStyle={bodyStyle} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          ref={scrollRef}
+          contentContainerStyle={bodyStyle}
+          keyboardShouldPersistTaps="handled"
+        >
           {children}
         </ScrollView>
       ) : (
