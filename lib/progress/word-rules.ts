@@ -5,6 +5,9 @@ import type { CollectionMethod, Progress, ProgressChange, WordProgress } from '.
 /** Number of different sessions with a correct answer after which a word is learned. */
 export const LEARNED_SESSION_COUNT = 3;
 
+/** In code points, after trimming. */
+export const MAX_NOTE_LENGTH = 500;
+
 export function createWordProgress(wordId: string, now: Date): WordProgress {
   return {
     wordId,
@@ -44,6 +47,11 @@ export function toggleFavourite(progress: Progress, wordId: string, now: Date): 
   return { words: [{ ...word, favourite: !word.favourite }] };
 }
 
+/** Counts the code points of the note that `saveNote` would store for `text`. */
+export function getNoteLength(text: string): number {
+  return [...text.trim()].length;
+}
+
 /** Stores the trimmed `text` as the word's note. Blank text deletes the note. */
 export function saveNote(
   progress: Progress,
@@ -51,6 +59,9 @@ export function saveNote(
   text: string,
   now: Date,
 ): ProgressChange {
+  if (getNoteLength(text) > MAX_NOTE_LENGTH) {
+    throw new RangeError(`The note for word "${wordId}" exceeds ${MAX_NOTE_LENGTH} code points.`);
+  }
   const note = text.trim();
   const word = prepareWordUpdate(progress, wordId, now);
   return { words: [{ ...word, note: note === '' ? undefined : note }] };
