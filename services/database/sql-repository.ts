@@ -12,7 +12,7 @@ export function createSqlRepository(driver: SqlDriver, corpusAsset: CorpusAsset)
   // A statement from an overlapping call would join the open transaction and share its rollback.
   const enqueueTask = createTaskQueue();
 
-  async function prepareLaunchData(now: Date): Promise<void> {
+  async function loadStoredData(now: Date): Promise<StoredData> {
     const [profileRow] = await driver.executeStatement('SELECT corpusHash FROM Profile');
     if (!profileRow) {
       await writeChange(driver, { profile: createProfile(now) });
@@ -21,13 +21,13 @@ export function createSqlRepository(driver: SqlDriver, corpusAsset: CorpusAsset)
       await writeCorpus(driver, corpusAsset.loadCorpus(), corpusAsset.hash);
     }
     await abandonActiveRows(driver);
+    return { corpus: await readCorpus(driver), progress: await readProgress(driver) };
   }
 
   async function openDatabase(now: Date): Promise<StoredData> {
     await driver.executeScript('PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL');
     await migrateSchema(driver);
-    await runTransaction(driver, () => prepareLaunchData(now));
-    return { corpus: await readCorpus(driver), progress: await readProgress(driver) };
+    return runTransaction(driver, () => loadStoredData(now));
   }
 
   return {

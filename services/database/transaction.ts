@@ -1,11 +1,15 @@
 import type { SqlDriver } from './sql-driver';
 
 /** Runs `work` in a write transaction and rolls it back if `work` or the commit fails. */
-export async function runTransaction(driver: SqlDriver, work: () => Promise<void>): Promise<void> {
+export async function runTransaction<Result>(
+  driver: SqlDriver,
+  work: () => Promise<Result>,
+): Promise<Result> {
   try {
     await driver.executeScript('BEGIN IMMEDIATE');
-    await work();
+    const result = await work();
     await driver.executeScript('COMMIT');
+    return result;
   } catch (error) {
     // After errors such as SQLITE_FULL the transaction is already rolled back and ROLLBACK fails.
     // That failure must not replace `error`.

@@ -30,7 +30,11 @@ export async function createFakeSqlDriver(file?: Uint8Array): Promise<FakeSqlDri
     latencyMs: 0,
     isUnavailable: false,
     shouldFail: () => false,
-    exportFile: () => database.export(),
+    exportFile() {
+      // SAVEPOINT opens a transaction if none is open, so ROLLBACK is valid in both cases.
+      database.exec('SAVEPOINT process_exit; ROLLBACK');
+      return database.export();
+    },
     async executeScript(script) {
       await simulateFaults(script);
       database.exec(script);
