@@ -12,6 +12,7 @@ interface SwitchRowProps {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
+  disabled?: boolean;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }

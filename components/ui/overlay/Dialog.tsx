@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
@@ -21,12 +21,28 @@ interface DialogProps {
 /** A centred confirmation. It is open while it is mounted. */
 export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactElement {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const previousHeightRef = useRef(0);
   useAnnouncement(title);
+
+  // The keyboard shrinks the dialog. Its field and buttons come last and must stay visible.
+  function scrollToEndOnShrink({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height < previousHeightRef.current) {
+      scrollViewRef.current?.scrollToEnd();
+    }
+    previousHeightRef.current = layout.height;
+  }
+
   return (
     <Overlay onDismiss={onDismiss}>
       <SafeAreaView pointerEvents="box-none" style={styles.container}>
         <Entrance effect="zoom" role="alertdialog" style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            ref={scrollViewRef}
+            onLayout={scrollToEndOnShrink}
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
             <AppText role="heading" variant="heading">
               {title}
             </AppText>

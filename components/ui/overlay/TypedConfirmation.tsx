@@ -6,6 +6,8 @@ import { TextField } from '@/components/ui/TextField';
 
 interface TypedConfirmationProps {
   confirmLabel: string;
+  /** Disables both buttons, for the time in which the data is being erased. */
+  isDisabled?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -13,6 +15,7 @@ interface TypedConfirmationProps {
 /** The field and buttons of a dialog that erases data. Case and outer spaces are ignored. */
 export function TypedConfirmation({
   confirmLabel,
+  isDisabled = false,
   onConfirm,
   onCancel,
 }: TypedConfirmationProps): ReactElement {
@@ -31,11 +34,11 @@ export function TypedConfirmation({
       />
       <ButtonRow
         buttons={[
-          { label: t('common.cancel'), variant: 'secondary', onPress: onCancel },
+          { label: t('common.cancel'), variant: 'secondary', isDisabled, onPress: onCancel },
           {
             label: confirmLabel,
             variant: 'destructive',
-            isDisabled: text.trim().toLowerCase() !== word,
+            isDisabled: isDisabled || text.trim().toLowerCase() !== word,
             onPress: onConfirm,
           },
         ]}
