@@ -1,16 +1,20 @@
 import type { ComponentType } from 'react';
 
+import { AnagramBoardView } from '@/components/games/anagram/AnagramBoardView';
 import type { BoardProps } from '@/components/games/board-props';
+import { ConnectBoardView } from '@/components/games/connect/ConnectBoardView';
+import { HangmanBoardView } from '@/components/games/hangman/HangmanBoardView';
+import { PairsBoardView } from '@/components/games/pairs/PairsBoardView';
 import { QuizBoardView } from '@/components/games/quiz/QuizBoardView';
 import type { GameType } from '@/lib/corpus/types';
 
 const BOARD_COMPONENTS: Record<GameType, ComponentType<BoardProps<never>>> = {
   quiz: QuizBoardView,
-  hangman: QuizBoardView,
+  hangman: HangmanBoardView,
   wordsearch: QuizBoardView,
-  anagram: QuizBoardView,
-  pairs: QuizBoardView,
-  connect: QuizBoardView,
+  anagram: AnagramBoardView,
+  pairs: PairsBoardView,
+  connect: ConnectBoardView,
   timeline: QuizBoardView,
 };
 
