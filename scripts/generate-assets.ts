@@ -3,6 +3,7 @@ import path from 'node:path';
 import { generateAppIcons } from './assets/generate-app-icons';
 import { generateCorpus } from './assets/generate-corpus';
 import { generateIllustrations } from './assets/generate-illustrations';
+import { generateLicenses } from './assets/generate-licenses';
 import { generateSounds } from './assets/generate-sounds';
 
 const ASSETS_DIRECTORY = path.join(__dirname, '..', 'assets');
@@ -11,6 +12,7 @@ const OUTPUT_DIRECTORY = path.join(ASSETS_DIRECTORY, 'generated');
 
 Promise.all([
   generateCorpus(OUTPUT_DIRECTORY),
+  generateLicenses(path.dirname(ASSETS_DIRECTORY), OUTPUT_DIRECTORY),
   generateSounds(path.join(OUTPUT_DIRECTORY, 'sounds')),
   generateIllustrations(SVG_DIRECTORY, path.join(OUTPUT_DIRECTORY, 'illustrations')),
   generateAppIcons(
