@@ -1,1 +1,1 @@
-export { LoadingScreen as default } from '@/components/root/LoadingScreen';
+export { ProfileScreen as default } from '@/components/profile/ProfileScreen';
