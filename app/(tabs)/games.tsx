@@ -1,1 +1,1 @@
-export { LoadingScreen as default } from '@/components/root/LoadingScreen';
+export { HubScreen as default } from '@/components/hub/HubScreen';

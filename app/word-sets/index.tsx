@@ -1,0 +1,1 @@
+export { WordSetListScreen as default } from '@/components/word-sets/WordSetListScreen';

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { BarkPanel } from '@/components/ui/BarkPanel';
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Pictogram } from '@/components/ui/Pictogram';
+import { SPACING } from '@/constants/dimensions';
+import { usePalette } from '@/hooks/useAppearance';
+import { useWindowClass } from '@/hooks/useWindowClass';
+
+interface ActionPanelProps {
+  pictogram: string;
+  title: string;
+  message: string;
+  action?: Pick<ButtonProps, 'label' | 'onPress'>;
+}
+
+/** The narrowest window, at the default text size, in which the button fits beside the text. */
+const MIN_INLINE_WINDOW_WIDTH_DP = 300;
+
+/** A birch-bark banner with a pictogram, two lines of text and an optional button. */
+export function ActionPanel({ pictogram, title, message, action }: ActionPanelProps): ReactElement {
+  const palette = usePalette();
+  const { isTablet } = useWindowClass();
+  const { width, fontScale } = useWindowDimensions();
+  const isInline = width / fontScale >= MIN_INLINE_WINDOW_WIDTH_DP;
+  const button = action && (
+    <Button {...action} isCompact={!isTablet} style={isTablet && styles.tabletButton} />
+  );
+  return (
+    <BarkPanel style={[styles.panel, !isTablet && styles.phonePanel]}>
+      <View style={styles.row}>
+        <Pictogram name={pictogram} size={isTablet ? 56 : 38} color={palette.rewardText} />
+        <View accessible style={styles.texts}>
+          <AppText variant={isTablet ? 'heading' : 'bodyBold'}>{title}</AppText>
+          <AppText variant={isTablet ? 'body' : 'caption'} color="textMuted">
+            {message}
+          </AppText>
+        </View>
+        {isInline && button}
+      </View>
+      {!isInline && button}
+    </BarkPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: SPACING.md },
+  phonePanel: { padding: 14 },
+  row: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  texts: { flex: 1 },
+  tabletButton: { paddingHorizontal: SPACING.xxl },
+});

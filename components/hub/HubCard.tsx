@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { TouchableCard } from '@/components/ui/Card';
+import { SPACING } from '@/constants/dimensions';
+import { useWindowClass } from '@/hooks/useWindowClass';
+
+import { type ArtworkName, HubArtwork } from './artwork/HubArtwork';
+
+interface HubCardProps {
+  name: ArtworkName;
+  title: string;
+  subtitle: string;
+  note?: string;
+  /** Puts the artwork beside the text instead of above it. */
+  isHorizontal: boolean;
+  onPress: () => void;
+}
+
+/** An illustrated entry of the hub. On a tablet it is larger and has a description. */
+export function HubCard({
+  name,
+  title,
+  subtitle,
+  note,
+  isHorizontal,
+  onPress,
+}: HubCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet } = useWindowClass();
+  const topArtworkStyle = isTablet ? styles.tabletArtwork : styles.phoneArtwork;
+  return (
+    <TouchableCard
+      aria-label={[title, subtitle, note].filter(Boolean).join('. ')}
+      onPress={onPress}
+      style={[styles.card, isHorizontal && styles.horizontalCard]}
+    >
+      <HubArtwork name={name} style={isHorizontal ? styles.sideArtwork : topArtworkStyle} />
+      <View
+        style={[styles.texts, isTablet && styles.tabletTexts, isHorizontal && styles.sideTexts]}
+      >
+        <AppText variant={isTablet ? 'heading' : 'bodyBold'}>{title}</AppText>
+        {isTablet && <AppText variant="caption">{t(`hub.descriptions.${name}`)}</AppText>}
+        <AppText variant="caption" color="textMuted">
+          {subtitle}
+        </AppText>
+        {note !== undefined && (
+          <AppText variant="footnoteBold" color="rewardText">
+            {note}
+          </AppText>
+        )}
+      </View>
+    </TouchableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, padding: 0 },
+  horizontalCard: { flexDirection: 'row-reverse' },
+  phoneArtwork: { height: 76 },
+  tabletArtwork: { height: 148 },
+  sideArtwork: { width: '48%', minHeight: 76 },
+  texts: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  tabletTexts: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.lg },
+  sideTexts: { flex: 1, justifyContent: 'center' },
+});

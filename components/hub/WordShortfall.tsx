@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { EraEmblem } from '@/components/ui/EraEmblem';
+import { RADIUS } from '@/constants/dimensions';
+import { createStyleHook } from '@/hooks/create-style-hook';
+import { usePoolContext } from '@/hooks/hub/usePoolContext';
+import type { GameType } from '@/lib/corpus/types';
+import { GAME_DEFINITIONS } from '@/lib/games/definitions';
+import { takeDistinctWords } from '@/lib/games/synonyms';
+import { filterWords, type WordFilter } from '@/lib/games/word-filter';
+import { getWordPool } from '@/lib/games/word-pool';
+
+interface WordShortfallProps {
+  gameType: GameType;
+  /** A filter under which `gameType` has too few words. */
+  filter: WordFilter;
+}
+
+const SLOT_SIZE_DP = 40;
+
+/** Shows one slot per word that a game needs, filled with the words that it can use. */
+export function WordShortfall({ gameType, filter }: WordShortfallProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const context = usePoolContext();
+  const { minimumWordCount, wordsPerBoard } = GAME_DEFINITIONS[gameType];
+  const pool = getWordPool(gameType, filter, context);
+  // Synonyms cannot share a board, so they fill one slot.
+  const usableWords = wordsPerBoard > 1 ? takeDistinctWords(pool, wordsPerBoard) : pool;
+  const matchCount = filterWords(context.corpus.words, filter, context.progress).length;
+  return (
+    <>
+      <View aria-hidden style={styles.slots}>
+        {usableWords.map((word) => (
+          <EraEmblem key={word.id} entry={word} size={SLOT_SIZE_DP} />
+        ))}
+        {Array.from({ length: minimumWordCount - usableWords.length }, (_, index) => (
+          <View key={index} style={styles.emptySlot} />
+        ))}
+      </View>
+      <AppText color="textMuted">
+        {t('hub.shortfall.message', {
+          game: t(`games.names.${gameType}`),
+          words: t('common.wordCount', { count: minimumWordCount }),
+          usableCount: usableWords.length,
+        })}
+        {matchCount > usableWords.length && ` ${t('hub.shortfall.unusableWords')}`}
+      </AppText>
+    </>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  slots: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  emptySlot: {
+    width: SLOT_SIZE_DP,
+    height: SLOT_SIZE_DP,
+    borderRadius: RADIUS.full,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: palette.panelBorder,
+  },
+}));

@@ -1,0 +1,70 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionPanel } from '@/components/hub/ActionPanel';
+import { Grid, GridCell } from '@/components/hub/Grid';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { WordSection } from '@/components/word/WordSection';
+import { SPACING } from '@/constants/dimensions';
+import { useCorpus } from '@/hooks/useProgress';
+
+import { EmptyWordSetView } from './EmptyWordSetView';
+import { openFlipCards, openWordPicker } from './routes';
+import { WordSetGames } from './WordSetGames';
+import type { WordSetProps } from './WordSetGate';
+import { WordSetHeader } from './WordSetHeader';
+
+const MIN_SECTION_WIDTH_DP = 320;
+
+function WordSetContent({ wordSet }: WordSetProps): ReactElement {
+  const { t } = useTranslation();
+  const corpus = useCorpus();
+  const words = wordSet.wordIds.map(corpus.getWord);
+  return (
+    <View style={styles.content}>
+      <ActionPanel
+        pictogram="open-book"
+        title={t('sets.cards.title')}
+        message={t('sets.cards.description')}
+        action={{ label: t('sets.cards.open'), onPress: () => openFlipCards(wordSet.id) }}
+      />
+      <Grid minColumnWidth={MIN_SECTION_WIDTH_DP} maxColumnCount={2}>
+        {(columnCount) => (
+          <>
+            <GridCell columnCount={columnCount}>
+              <WordSetGames wordSetId={wordSet.id} />
+            </GridCell>
+            <GridCell columnCount={columnCount}>
+              <WordSection title={t('common.wordCount', { count: words.length })} words={words} />
+            </GridCell>
+          </>
+        )}
+      </Grid>
+    </View>
+  );
+}
+
+export function WordSetScreen({ wordSet }: WordSetProps): ReactElement {
+  const { t } = useTranslation();
+  const isEmpty = wordSet.wordIds.length === 0;
+  return (
+    <Screen
+      header={<WordSetHeader wordSet={wordSet} />}
+      footer={
+        <Button
+          label={t('sets.chooseWords')}
+          icon={ListChecks}
+          variant={isEmpty ? 'primary' : 'secondary'}
+          onPress={() => openWordPicker(wordSet.id)}
+        />
+      }
+    >
+      {isEmpty ? <EmptyWordSetView /> : <WordSetContent wordSet={wordSet} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACING.lg } });

@@ -1,0 +1,26 @@
+import { countDaysBetween, type LocalDate } from '@/lib/local-date';
+import type { Progress } from '@/lib/progress/types';
+
+import { isWordDue } from './word-priority';
+
+export type ReviewSummary =
+  | { status: 'due'; wordCount: number }
+  /** `wordCount` words become due in `dayCount` days, and none earlier. */
+  | { status: 'scheduled'; wordCount: number; dayCount: number }
+  /** No word has a review state. */
+  | { status: 'empty' };
+
+export function summarizeReviews(wordProgress: Progress['words'], today: LocalDate): ReviewSummary {
+  const words = Object.values(wordProgress);
+  const countDueWords = (date: LocalDate): number =>
+    words.filter((word) => isWordDue(word, date)).length;
+
+  const [firstDueDate] = words.flatMap((word) => word.review?.dueDate ?? []).sort();
+  if (firstDueDate === undefined) {
+    return { status: 'empty' };
+  }
+  const dayCount = countDaysBetween(today, firstDueDate);
+  return dayCount > 0
+    ? { status: 'scheduled', wordCount: countDueWords(firstDueDate), dayCount }
+    : { status: 'due', wordCount: countDueWords(today) };
+}
