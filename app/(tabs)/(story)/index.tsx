@@ -1,1 +1,1 @@
-export { LoadingScreen as default } from '@/components/root/LoadingScreen';
+export { EraMapScreen as default } from '@/components/story/map/EraMapScreen';

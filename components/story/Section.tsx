@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { SPACING } from '@/constants/dimensions';
+
+interface SectionProps {
+  title: string;
+  children: ReactNode;
+}
+
+export function Section({ title, children }: SectionProps): ReactElement {
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="overline" color="textMuted">
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: SPACING.sm, marginTop: SPACING.xs } });

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { replaceChapter, returnToEraMap } from '@/components/story/story-routes';
+import { Button } from '@/components/ui/Button';
+import { SPACING } from '@/constants/dimensions';
+
+interface NextChapterButtonsProps {
+  nextChapterId: string;
+}
+
+/** Unlike in `ButtonRow`, the widths follow the labels, which keeps the longer one on one line. */
+export function NextChapterButtons({ nextChapterId }: NextChapterButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <Button
+        label={t('story.toMap')}
+        variant="secondary"
+        onPress={returnToEraMap}
+        style={styles.button}
+      />
+      <Button
+        label={t('story.nextChapter')}
+        onPress={() => replaceChapter(nextChapterId)}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
+});

@@ -1,0 +1,93 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { LockedSheet } from '@/components/story/LockedSheet';
+import { StatusIcon } from '@/components/story/StatusIcon';
+import { showChapter } from '@/components/story/story-routes';
+import { AppText } from '@/components/ui/AppText';
+import { TouchableCard } from '@/components/ui/Card';
+import { Disc } from '@/components/ui/Disc';
+import { EraEmblem } from '@/components/ui/EraEmblem';
+import { Pictogram } from '@/components/ui/Pictogram';
+import { SPACING } from '@/constants/dimensions';
+import { createStyleHook } from '@/hooks/create-style-hook';
+import { useChapterStatus } from '@/hooks/story/useChapterStatus';
+import { useIsReadable } from '@/hooks/story/useIsReadable';
+import { useQuestSteps } from '@/hooks/story/useQuestSteps';
+import { useWordCountText } from '@/hooks/story/useWordCountText';
+import { usePalette } from '@/hooks/useAppearance';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useCorpus } from '@/hooks/useProgress';
+import type { Chapter } from '@/lib/corpus/types';
+
+interface ChapterCardProps {
+  chapter: Chapter;
+}
+
+const EMBLEM_SIZE_DP = 54;
+
+/** A row of the chapter list. It opens the chapter or, if locked, says what unlocks it. */
+export function ChapterCard({ chapter }: ChapterCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const palette = usePalette();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const status = useChapterStatus(chapter.id);
+  const isReadable = useIsReadable(status);
+  const { steps, currentQuest } = useQuestSteps(chapter);
+
+  const title = chapter.title[useLanguage()];
+  const numberText = t('story.chapterNumber', { order: chapter.order });
+  const statusText = t(`story.statuses.${status}`);
+  const details = [useWordCountText(useCorpus().getChapterWords(chapter.id))];
+  if (currentQuest && status === 'in_progress') {
+    const position = { order: currentQuest.order, questCount: steps.length };
+    details.push(t('story.chapter.questNumber', position).toLowerCase());
+  }
+
+  return (
+    <>
+      <TouchableCard
+        aria-label={[numberText, title, statusText, ...details].join(', ')}
+        onPress={() => (isReadable ? showChapter(chapter.id) : setIsSheetOpen(true))}
+        style={[styles.card, currentQuest && styles.currentCard]}
+      >
+        {isReadable ? (
+          <EraEmblem entry={chapter} size={EMBLEM_SIZE_DP} />
+        ) : (
+          <Disc size={EMBLEM_SIZE_DP} color={palette.background}>
+            <Pictogram name={chapter.icon} size={34} color={palette.textMuted} />
+          </Disc>
+        )}
+        <View style={styles.texts}>
+          <AppText variant="overline" color="textMuted">{`${numberText} · ${statusText}`}</AppText>
+          <AppText
+            variant="subheading"
+            color={isReadable ? 'text' : 'textMuted'}
+            maxFontSizeMultiplier={1.6}
+          >
+            {title}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {details.join(' · ')}
+          </AppText>
+        </View>
+        <StatusIcon status={status} />
+      </TouchableCard>
+      {isSheetOpen && <LockedSheet entry={chapter} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+  },
+  currentCard: { padding: SPACING.md - 1, borderWidth: 2, borderColor: palette.reward },
+  texts: { flex: 1 },
+}));

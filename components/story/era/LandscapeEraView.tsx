@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { BackButton } from '@/components/ui/BackButton';
+import { Card } from '@/components/ui/Card';
+import { EraIllustration } from '@/components/ui/EraIllustration';
+import { Screen } from '@/components/ui/Screen';
+import { SPACING } from '@/constants/dimensions';
+import { useScrollIntoView } from '@/hooks/story/useScrollIntoView';
+import type { Era } from '@/lib/corpus/types';
+
+import { ChapterList } from './ChapterList';
+import { EraOverview } from './EraOverview';
+
+interface LandscapeEraViewProps {
+  era: Era;
+}
+
+/** The illustrated era beside its chapters. Each column scrolls on its own. */
+export function LandscapeEraView({ era }: LandscapeEraViewProps): ReactElement {
+  const { height } = useWindowDimensions();
+  const [scrollRef, handleTargetLayout] = useScrollIntoView(height * 0.6);
+  return (
+    <Screen isScrollable={false} contentStyle={styles.columns}>
+      <ScrollView style={styles.column}>
+        <Card style={styles.card}>
+          <EraIllustration eraId={era.id} style={{ height: height * 0.46 }} />
+          <View style={styles.backButton}>
+            <BackButton hasSurface />
+          </View>
+          <View style={styles.overview}>
+            <EraOverview era={era} />
+          </View>
+        </Card>
+      </ScrollView>
+      <ScrollView ref={scrollRef} style={styles.column} contentContainerStyle={styles.list}>
+        <ChapterList eraId={era.id} onCurrentChapterLayout={handleTargetLayout} />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: SPACING.lg, paddingTop: SPACING.sm },
+  column: { flex: 1 },
+  card: { padding: 0 },
+  backButton: { position: 'absolute', top: SPACING.md, left: SPACING.md },
+  overview: { padding: SPACING.lg },
+  list: { gap: SPACING.md },
+});

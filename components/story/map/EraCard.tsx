@@ -1,0 +1,80 @@
+import { type ReactElement, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { LockedSheet } from '@/components/story/LockedSheet';
+import { StatusIcon } from '@/components/story/StatusIcon';
+import { showEra } from '@/components/story/story-routes';
+import { AppText } from '@/components/ui/AppText';
+import { TouchableCard } from '@/components/ui/Card';
+import { EraIllustration } from '@/components/ui/EraIllustration';
+import { SPACING } from '@/constants/dimensions';
+import { createStyleHook } from '@/hooks/create-style-hook';
+import { useEraLabel } from '@/hooks/story/useEraLabel';
+import { useIsReadable } from '@/hooks/story/useIsReadable';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useWindowClass } from '@/hooks/useWindowClass';
+import { formatPercent } from '@/lib/progress/statistics';
+import { formatEraYears } from '@/lib/story/era-years';
+import type { EraStep } from '@/lib/story/story-progress';
+
+interface EraCardProps {
+  step: EraStep;
+}
+
+/** Below this window width divided by the font scale, the text does not fit beside the picture. */
+const MIN_ROW_WIDTH_DP = 290;
+
+/** A collapsed era. It opens the chapter list or, if locked, says what unlocks it. */
+export function EraCard({ step }: EraCardProps): ReactElement {
+  const { era, status, fraction } = step;
+  const styles = useStyles();
+  const language = useLanguage();
+  const { isTablet } = useWindowClass();
+  const { width, fontScale } = useWindowDimensions();
+  const label = useEraLabel(step);
+  const isReadable = useIsReadable(status);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isRow = width / fontScale >= MIN_ROW_WIDTH_DP;
+  return (
+    <>
+      <TouchableCard
+        aria-label={label}
+        onPress={() => (isReadable ? showEra(era.id) : setIsSheetOpen(true))}
+        style={[styles.card, isRow && styles.row, status === 'current' && styles.currentCard]}
+      >
+        <EraIllustration
+          eraId={era.id}
+          style={[isRow ? styles.thumbnail : styles.banner, !isReadable && styles.faded]}
+        />
+        <View style={[styles.body, isRow && styles.fill, isTablet && styles.tabletBody]}>
+          <View style={styles.fill}>
+            <AppText variant={isTablet ? 'heading' : 'subheading'}>{era.title[language]}</AppText>
+            <AppText variant="caption" color="textMuted">
+              {`${formatEraYears(era)} · ${formatPercent(fraction)}`}
+            </AppText>
+          </View>
+          <StatusIcon status={status} />
+        </View>
+      </TouchableCard>
+      {isSheetOpen && <LockedSheet entry={era} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  card: { padding: 0 },
+  currentCard: { borderWidth: 2, borderColor: palette.reward },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  thumbnail: { width: '33%' },
+  banner: { width: '100%', aspectRatio: 9 / 4 },
+  faded: { opacity: 0.6 },
+  body: {
+    minHeight: 80,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+  },
+  tabletBody: { minHeight: 98, paddingHorizontal: SPACING.lg },
+}));

@@ -1,0 +1,100 @@
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Screen } from '@/components/ui/Screen';
+import { SPACING } from '@/constants/dimensions';
+import { useCurrentChapter } from '@/hooks/story/useCurrentChapter';
+import { useScrollIntoView } from '@/hooks/story/useScrollIntoView';
+import { useCorpus, useProgress } from '@/hooks/useProgress';
+import { useWindowClass } from '@/hooks/useWindowClass';
+import { getEraStep } from '@/lib/story/story-progress';
+
+import { CurrentEraCard } from './CurrentEraCard';
+import { DottedPath } from './DottedPath';
+import { EraCard } from './EraCard';
+import { FinishedStoryCard } from './FinishedStoryCard';
+import { MapHeader } from './MapHeader';
+
+interface EraPathProps {
+  /** Width of a collapsed era. The cards alternate between the left and the right edge. */
+  cardWidth: `${number}%`;
+  /** Replaces the collapsed card of the current era. */
+  currentEraCard?: ReactElement;
+}
+
+/** Height of one collapsed era and the path below it, which stay visible above the current era. */
+const PREVIOUS_ERA_HEIGHT_DP = { phone: 118, tablet: 144 };
+
+function EraPath({ cardWidth, currentEraCard }: EraPathProps): ReactElement[] {
+  const corpus = useCorpus();
+  const chapters = useProgress((progress) => progress.chapters);
+  return corpus.eras.map((era, index) => {
+    const step = getEraStep(corpus, chapters, era);
+    const side = index % 2 === 0 ? 'left' : 'right';
+    return (
+      <Fragment key={era.id}>
+        {index > 0 && <DottedPath direction={side} isTravelled={step.status !== 'locked'} />}
+        {step.status === 'current' && currentEraCard ? (
+          currentEraCard
+        ) : (
+          <View style={[styles[side], { width: cardWidth }]}>
+            <EraCard step={step} />
+          </View>
+        )}
+      </Fragment>
+    );
+  });
+}
+
+/** The Story tab: the eras as a vertical path, scrolled to the current one. */
+export function EraMapScreen(): ReactElement {
+  const { isTablet, isLandscape, isCompactHeight } = useWindowClass();
+  const currentChapter = useCurrentChapter();
+  const [scrollRef, handleTargetLayout] = useScrollIntoView(
+    isCompactHeight ? 0 : PREVIOUS_ERA_HEIGHT_DP[isTablet ? 'tablet' : 'phone'],
+  );
+  const mainCard = currentChapter ? (
+    <CurrentEraCard chapter={currentChapter} />
+  ) : (
+    <FinishedStoryCard />
+  );
+
+  if (isTablet && isLandscape) {
+    return (
+      <Screen header={<MapHeader />}>
+        <View style={styles.columns}>
+          <View style={styles.mainColumn}>{mainCard}</View>
+          <View style={styles.pathColumn}>
+            <EraPath cardWidth="90%" />
+          </View>
+        </View>
+      </Screen>
+    );
+  }
+
+  const scrollTarget = (
+    <View testID="era-map-scroll-target" onLayout={handleTargetLayout}>
+      {mainCard}
+    </View>
+  );
+  return (
+    <Screen header={<MapHeader />} scrollRef={scrollRef} contentStyle={styles.path}>
+      <EraPath cardWidth={isTablet || isLandscape ? '68%' : '92%'} currentEraCard={scrollTarget} />
+      {!currentChapter && (
+        <>
+          <DottedPath direction="right" isTravelled />
+          {scrollTarget}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  path: { gap: 0 },
+  left: { alignSelf: 'flex-start' },
+  right: { alignSelf: 'flex-end' },
+  columns: { flexDirection: 'row', gap: SPACING.xxl },
+  mainColumn: { flex: 5 },
+  pathColumn: { flex: 4 },
+});

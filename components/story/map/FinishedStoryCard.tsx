@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Wreath } from '@/components/progress/Wreath';
+import { AppText } from '@/components/ui/AppText';
+import { BarkPanel } from '@/components/ui/BarkPanel';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { SPACING } from '@/constants/dimensions';
+import { createStyleHook } from '@/hooks/create-style-hook';
+import { useCorpus } from '@/hooks/useProgress';
+
+/** The end of the era path, shown once every chapter is done. */
+export function FinishedStoryCard(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const wordCount = useCorpus().words.length;
+  return (
+    <BarkPanel style={styles.panel}>
+      <Wreath
+        value={String(wordCount)}
+        caption={t('story.completion.words', { count: wordCount })}
+      />
+      <AppText role="heading" variant="heading" isCentered>
+        {t('story.completion.storyTitle')}
+      </AppText>
+      <AppText isCentered>{t('story.completion.storyMessage')}</AppText>
+      <ButtonRow
+        buttons={[
+          {
+            label: t('story.toMuseum'),
+            variant: 'secondary',
+            onPress: () => router.navigate('/museum'),
+          },
+          { label: t('story.map.play'), onPress: () => router.navigate('/games') },
+        ]}
+      />
+    </BarkPanel>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  panel: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.md,
+    borderWidth: 2,
+    borderColor: palette.reward,
+  },
+}));

@@ -1,0 +1,8 @@
+import { useCorpus, useProgress } from '@/hooks/useProgress';
+import { getChapterStatus } from '@/lib/progress/chapter-rules';
+import type { ChapterStatus } from '@/lib/progress/types';
+
+export function useChapterStatus(chapterId: string): ChapterStatus {
+  const corpus = useCorpus();
+  return useProgress((progress) => getChapterStatus(corpus, progress.chapters, chapterId));
+}
