@@ -5,14 +5,16 @@ import { connectDefinition } from './connect';
 import { hangmanDefinition } from './hangman';
 import { pairsDefinition } from './pairs';
 import { quizDefinition } from './quiz';
+import { timelineDefinition } from './timeline';
 import type { GameDefinition } from './types';
+import { wordSearchDefinition } from './wordsearch/definition';
 
 export const GAME_DEFINITIONS: Record<GameType, GameDefinition> = {
   quiz: quizDefinition,
   hangman: hangmanDefinition,
-  wordsearch: quizDefinition,
+  wordsearch: wordSearchDefinition,
   anagram: anagramDefinition,
   pairs: pairsDefinition,
   connect: connectDefinition,
-  timeline: quizDefinition,
+  timeline: timelineDefinition,
 };

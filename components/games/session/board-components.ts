@@ -6,16 +6,18 @@ import { ConnectBoardView } from '@/components/games/connect/ConnectBoardView';
 import { HangmanBoardView } from '@/components/games/hangman/HangmanBoardView';
 import { PairsBoardView } from '@/components/games/pairs/PairsBoardView';
 import { QuizBoardView } from '@/components/games/quiz/QuizBoardView';
+import { TimelineBoardView } from '@/components/games/timeline/TimelineBoardView';
+import { WordSearchBoardView } from '@/components/games/wordsearch/WordSearchBoardView';
 import type { GameType } from '@/lib/corpus/types';
 
 const BOARD_COMPONENTS: Record<GameType, ComponentType<BoardProps<never>>> = {
   quiz: QuizBoardView,
   hangman: HangmanBoardView,
-  wordsearch: QuizBoardView,
+  wordsearch: WordSearchBoardView,
   anagram: AnagramBoardView,
   pairs: PairsBoardView,
   connect: ConnectBoardView,
-  timeline: QuizBoardView,
+  timeline: TimelineBoardView,
 };
 
 /** The cast is safe because a session's boards come from the definition of the same game type. */

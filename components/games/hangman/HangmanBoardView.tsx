@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BoardProps } from '@/components/games/board-props';
+import { SpellingLayout } from '@/components/games/letters/SpellingLayout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { countMisses, type HangmanAction, type HangmanBoard } from '@/lib/games/hangman';
+
+import { describeLastGuess } from './hangman-labels';
+import { computeHangmanLayout } from './hangman-layout';
+import { HangmanKeyboard } from './HangmanKeyboard';
+import { HangmanPrompt } from './HangmanPrompt';
+import { HangmanWord } from './HangmanWord';
+
+export function HangmanBoardView({
+  board,
+  dispatchAction,
+}: BoardProps<HangmanBoard, HangmanAction>): ReactElement {
+  const { t } = useTranslation();
+  useAnnouncement(describeLastGuess(board, t));
+  return (
+    <SpellingLayout
+      prompt={<HangmanPrompt word={board.word} missCount={countMisses(board)} />}
+      renderLetters={(areaSize) => {
+        const layout = computeHangmanLayout(areaSize, board);
+        return (
+          <>
+            <HangmanWord board={board} layout={layout} />
+            <HangmanKeyboard
+              board={board}
+              grid={layout.keys}
+              onGuess={(letter) => void dispatchAction({ letter })}
+            />
+          </>
+        );
+      }}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LetterGrid } from '@/components/games/letters/letter-grid';
+import { LetterButton } from '@/components/games/letters/LetterButton';
+import { LetterTile, type LetterTileVariant } from '@/components/games/letters/LetterTile';
+import { getGuessStatus, type GuessStatus, type HangmanBoard } from '@/lib/games/hangman';
+import { isBoardComplete } from '@/lib/games/board';
+
+import { describeKey } from './hangman-labels';
+
+interface HangmanKeyboardProps {
+  board: HangmanBoard;
+  grid: LetterGrid;
+  onGuess: (letter: string) => void;
+}
+
+const KEY_VARIANTS: Record<GuessStatus, LetterTileVariant> = {
+  unused: 'available',
+  hit: 'correct',
+  miss: 'excluded',
+};
+
+export function HangmanKeyboard({ board, grid, onGuess }: HangmanKeyboardProps): ReactElement[] {
+  const { t } = useTranslation();
+  return board.keyboardLetters.map((letter, index) => {
+    const status = getGuessStatus(board, letter);
+    return (
+      <LetterButton
+        key={letter}
+        testID="hangman-key"
+        grid={grid}
+        index={index}
+        label={describeKey(board, letter, t)}
+        isDisabled={status !== 'unused' || isBoardComplete(board)}
+        onPress={() => onGuess(letter)}
+      >
+        <LetterTile letter={letter} variant={KEY_VARIANTS[status]} size={grid.cellSize} />
+      </LetterButton>
+    );
+  });
+}

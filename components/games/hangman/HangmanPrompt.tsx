@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MeaningText } from '@/components/games/letters/MeaningText';
+import { AppText } from '@/components/ui/AppText';
+import { BarkPanel } from '@/components/ui/BarkPanel';
+import { SPACING } from '@/constants/dimensions';
+import { useWindowClass, type WindowClass } from '@/hooks/useWindowClass';
+import type { Word } from '@/lib/corpus/types';
+import { MAX_MISS_COUNT } from '@/lib/games/hangman';
+
+import { Candle } from './Candle';
+import { describeCandles } from './hangman-labels';
+
+interface HangmanPromptProps {
+  word: Word;
+  missCount: number;
+}
+
+function getCandleWidth({ isTablet, isCompactHeight, isLandscape }: WindowClass): number {
+  if (isCompactHeight && !isLandscape) {
+    return 30;
+  }
+  return isTablet && !isCompactHeight ? 72 : 48;
+}
+
+/** One candle for each allowed miss, above the word's meaning. */
+export function HangmanPrompt({ word, missCount }: HangmanPromptProps): ReactElement {
+  const { t } = useTranslation();
+  const windowClass = useWindowClass();
+  return (
+    <>
+      <View style={[styles.candles, windowClass.isTablet && styles.tabletCandles]}>
+        <View aria-hidden style={styles.candleRow}>
+          {Array.from({ length: MAX_MISS_COUNT }, (_value, index) => (
+            <Candle
+              key={index}
+              isLit={index < MAX_MISS_COUNT - missCount}
+              width={getCandleWidth(windowClass)}
+              phaseOffset={index}
+            />
+          ))}
+        </View>
+        <AppText variant={windowClass.isTablet ? 'body' : 'caption'} color="textMuted" isCentered>
+          {describeCandles(missCount, t)}
+        </AppText>
+      </View>
+      <BarkPanel style={styles.panel}>
+        <MeaningText word={word} />
+      </BarkPanel>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  candles: { gap: SPACING.xs },
+  tabletCandles: { flexGrow: 0.5, justifyContent: 'center', gap: SPACING.md },
+  candleRow: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xs },
+  panel: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.md },
+});

@@ -1,0 +1,70 @@
+import { EDGE_HEIGHT_DP, SPACING } from '@/constants/dimensions';
+import type { Size } from '@/hooks/useMeasuredSize';
+import type { Language, Word } from '@/lib/corpus/types';
+import { estimateWordWidthEm } from '@/lib/text/text-width';
+
+interface PairsLayout {
+  cardSize: Size;
+  gap: number;
+}
+
+export const CARD_BORDER_DP = 1;
+export const MEANING_LINE_HEIGHT_EM = 1.25;
+
+const MIN_FONT_SIZE = 12;
+const SANS_LETTER_WIDTH_EM = 0.58;
+const GAP_TO_AREA_SIDE = 0.022;
+const PADDING_TO_CARD_WIDTH = 0.05;
+/** The fraction of its box that wrapped text can be relied on to fill. */
+const TEXT_FILL_FRACTION = 0.7;
+
+export function getCardPadding(cardWidth: number): number {
+  return Math.floor(cardWidth * PADDING_TO_CARD_WIDTH);
+}
+
+function getTextWidth(cardWidth: number): number {
+  return cardWidth - 2 * (getCardPadding(cardWidth) + CARD_BORDER_DP);
+}
+
+/** Returns the width, in em, of the longest part of `meaning` that cannot wrap. */
+function estimateMeaningWidthEm(meaning: string): number {
+  return Math.max(...meaning.split(' ').map((token) => token.length)) * SANS_LETTER_WIDTH_EM;
+}
+
+/**
+ * Returns 3, or 2 if the longest text would then need a font below `MIN_FONT_SIZE`. It depends on
+ * the window's shorter side only, because a rotation must not rearrange cards being memorised.
+ */
+export function chooseColumnCount(window: Size, words: Word[], language: Language): number {
+  const portraitWidth = Math.min(window.width, window.height) - 2 * SPACING.lg;
+  const textWidth = getTextWidth((portraitWidth - 2 * SPACING.sm) / 3);
+  const widthsEm = words.flatMap((word) => [
+    estimateWordWidthEm(word.headword),
+    estimateMeaningWidthEm(word.meaning[language]),
+  ]);
+  return Math.max(...widthsEm) * MIN_FONT_SIZE <= textWidth ? 3 : 2;
+}
+
+export function computePairsLayout(
+  area: Size,
+  cardCount: number,
+  columnCount: number,
+): PairsLayout {
+  const rowCount = Math.ceil(cardCount / columnCount);
+  const gap = Math.floor(Math.min(area.width, area.height) * GAP_TO_AREA_SIDE);
+  const cardSize = {
+    width: (area.width + gap) / columnCount - gap,
+    height: (area.height + gap) / rowCount - gap,
+  };
+  return { cardSize, gap };
+}
+
+/** Returns the largest font size at which `meaning` fits on a card without breaking a word. */
+export function fitMeaningFontSize(meaning: string, cardSize: Size): number {
+  const width = getTextWidth(cardSize.width);
+  const height = cardSize.height - CARD_BORDER_DP - EDGE_HEIGHT_DP;
+  const textAreaEm = meaning.length * SANS_LETTER_WIDTH_EM * MEANING_LINE_HEIGHT_EM;
+  const widthLimit = width / estimateMeaningWidthEm(meaning);
+  const areaLimit = Math.sqrt((width * height * TEXT_FILL_FRACTION) / textAreaEm);
+  return Math.floor(Math.min(widthLimit, areaLimit));
+}
