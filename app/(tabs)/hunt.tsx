@@ -1,1 +1,1 @@
-export { LoadingScreen as default } from '@/components/root/LoadingScreen';
+export { HuntStartScreen as default } from '@/components/hunt/start/HuntStartScreen';

@@ -9,12 +9,21 @@ import { Dialog } from '@/components/ui/overlay/Dialog';
 interface LeaveGuardProps {
   title: string;
   message: string;
+  leaveLabel?: string;
+  /** For a screen that shows its own summary after `onLeave`. */
+  keepsScreenOpen?: boolean;
   /** Awaited before the screen closes. */
   onLeave: () => Promise<void>;
 }
 
 /** While mounted, asks before the close button, hardware back or an edge swipe closes the screen. */
-export function LeaveGuard({ title, message, onLeave }: LeaveGuardProps): ReactElement | null {
+export function LeaveGuard({
+  title,
+  message,
+  leaveLabel,
+  keepsScreenOpen = false,
+  onLeave,
+}: LeaveGuardProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -25,7 +34,9 @@ export function LeaveGuard({ title, message, onLeave }: LeaveGuardProps): ReactE
   async function leaveScreen(action: NavigationAction): Promise<void> {
     closeDialog();
     await onLeave();
-    navigation.dispatch(action);
+    if (!keepsScreenOpen) {
+      navigation.dispatch(action);
+    }
   }
 
   return (
@@ -34,7 +45,7 @@ export function LeaveGuard({ title, message, onLeave }: LeaveGuardProps): ReactE
         <ButtonRow
           buttons={[
             {
-              label: t('common.leave'),
+              label: leaveLabel ?? t('common.leave'),
               variant: 'secondary',
               onPress: () => void leaveScreen(blockedAction),
             },

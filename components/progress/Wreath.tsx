@@ -18,7 +18,7 @@ export function Wreath({ value, caption }: WreathProps): ReactElement {
   const { isTablet, isCompactHeight } = useWindowClass();
   const phoneSize = isCompactHeight ? 132 : 168;
   const size = isTablet ? 232 : phoneSize;
-  const fontSize = size * (value.length > 2 ? 0.19 : 0.24);
+  const fontSize = size * Math.min(value.length > 2 ? 0.19 : 0.24, 0.72 / value.length);
   return (
     <Entrance effect="zoom" accessible aria-label={`${value} ${caption}`} style={styles.wreath}>
       <Pictogram name="laurels" size={size} color={palette.reward} />

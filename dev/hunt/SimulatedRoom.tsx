@@ -18,7 +18,9 @@ export function SimulatedRoom({ headingSource }: SimulatedRoomProps): ReactEleme
 
   useEffect(() => {
     const context = canvasRef.current?.getContext('2d');
-    if (!context) return;
+    if (!context) {
+      return;
+    }
     drawRoom(context, headingSource.getPose());
     const subscription = headingSource.subscribe((pose) => drawRoom(context, pose));
     const controls = attachLookControls(headingSource, getFocalLength({ width, height }));

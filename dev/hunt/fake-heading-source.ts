@@ -12,6 +12,7 @@ export interface FakeHeadingOptions {
   sensors?: 'available' | 'none' | 'refusing' | 'silent';
   /** Delay of `createTracker`. */
   latencyMs?: number;
+  hasScreenReader?: boolean;
 }
 
 export interface FakeHeadingSource extends HeadingSource, HeadingTracker {
@@ -25,13 +26,16 @@ export interface FakeHeadingSource extends HeadingSource, HeadingTracker {
 export function createFakeHeadingSource({
   sensors = 'available',
   latencyMs = 0,
+  hasScreenReader = false,
 }: FakeHeadingOptions = {}): FakeHeadingSource {
   const listeners = new Set<PoseListener>();
   let pose = createPose({ headingDeg: 0, elevationDeg: 0 });
 
   const subscribe: HeadingTracker['subscribe'] = (listener) => {
     listeners.add(listener);
-    if (sensors === 'available') listener(pose);
+    if (sensors === 'available') {
+      listener(pose);
+    }
     return { remove: () => listeners.delete(listener) };
   };
 
@@ -39,12 +43,17 @@ export function createFakeHeadingSource({
     subscribe,
     async createTracker() {
       await simulateLatency(latencyMs);
-      if (sensors === 'refusing') throw new Error('Sensor access refused (sensors="refusing")');
+      if (sensors === 'refusing') {
+        throw new Error('Sensor access refused (sensors="refusing")');
+      }
       return sensors === 'none' ? null : { subscribe };
     },
+    isScreenReaderEnabled: () => Promise.resolve(hasScreenReader),
     setDirection(direction, rollDeg = 0) {
       pose = rollPose(createPose(direction), rollDeg);
-      if (sensors === 'available') listeners.forEach((listener) => listener(pose));
+      if (sensors === 'available') {
+        listeners.forEach((listener) => listener(pose));
+      }
     },
     getPose: () => pose,
     getSubscriberCount: () => listeners.size,

@@ -29,12 +29,15 @@ const SENSOR_STATES: Record<string, FakeHeadingOptions> = {
 };
 
 /**
- * Creates the browser preview's camera and heading source. The `camera` and `sensors` query
- * parameters of the page URL select their states.
+ * Creates the browser preview's camera and heading source. The `camera`, `sensors` and
+ * `screenReader` query parameters of the page URL select their states.
  */
 export function createHuntStandIns(): { camera: CameraService; headingSource: HeadingSource } {
   const query = new URLSearchParams(window.location.search);
-  const headingSource = createFakeHeadingSource(SENSOR_STATES[query.get('sensors') ?? 'available']);
+  const headingSource = createFakeHeadingSource({
+    ...SENSOR_STATES[query.get('sensors') ?? 'available'],
+    hasScreenReader: query.get('screenReader') === 'on',
+  });
   const camera = createSimulatedCamera(
     createElement(SimulatedRoom, { headingSource }),
     CAMERA_STATES[query.get('camera') ?? 'prompt'],

@@ -46,7 +46,9 @@ export function createSimulatedCamera(
 
   async function getPermission(): Promise<CameraPermission> {
     await simulateLatency(state.latencyMs);
-    if (state.isRefusing) throw new Error('Camera permission call refused (isRefusing=true)');
+    if (state.isRefusing) {
+      throw new Error('Camera permission call refused (isRefusing=true)');
+    }
     return state.permission;
   }
 
@@ -66,7 +68,9 @@ export function createSimulatedCamera(
 
   function Preview({ onReady, onError }: CameraPreviewProps): ReactElement | null {
     useEffect(() => {
-      if (state.preview === 'busy') return;
+      if (state.preview === 'busy') {
+        return;
+      }
       let isMounted = true;
       const reportResult = state.preview === 'failed' ? onError : onReady;
       void simulateLatency(state.latencyMs).then(() => isMounted && reportResult());

@@ -34,7 +34,9 @@ export function findLockedWordId(
   previousWordId: string | null,
 ): string | null {
   const card = findNearestCard(cards, pose);
-  if (!card) return null;
+  if (!card) {
+    return null;
+  }
   const limitDeg = card.wordId === previousWordId ? RELEASE_ANGLE_DEG : LOCK_ANGLE_DEG;
   return getAngleToCard(card, pose) <= limitDeg ? card.wordId : null;
 }

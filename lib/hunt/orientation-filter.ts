@@ -48,10 +48,16 @@ export function applySensorSample(
   filter: OrientationFilter,
   sample: SensorSample,
 ): OrientationFilter {
-  if (sample.kind === 'rotationRate') return applyRotationRate(filter, sample);
+  if (sample.kind === 'rotationRate') {
+    return applyRotationRate(filter, sample);
+  }
   // iOS reports a zero magnetic field until the magnetometer is calibrated.
-  if (getMagnitude(sample.vector) === 0) return filter;
-  if (!filter.sensors.hasGyroscope) return applyCompassSample(filter, sample);
+  if (getMagnitude(sample.vector) === 0) {
+    return filter;
+  }
+  if (!filter.sensors.hasGyroscope) {
+    return applyCompassSample(filter, sample);
+  }
   return { ...filter, latest: { ...filter.latest, [sample.kind]: sample } };
 }
 
@@ -62,7 +68,9 @@ export function pauseOrientationFilter(filter: OrientationFilter): OrientationFi
 
 function applyRotationRate(filter: OrientationFilter, rate: SensorSample): OrientationFilter {
   const { acceleration } = filter.latest;
-  if (!acceleration) return filter;
+  if (!acceleration) {
+    return filter;
+  }
   const firstTimestampS = filter.firstTimestampS ?? rate.timestampS;
   const attitude = filter.attitude
     ? advanceAttitude(filter.attitude, acceleration.vector, rate, filter.latest.rotationRate)
@@ -75,7 +83,9 @@ function getInitialAttitude(
   acceleration: Vector3,
   elapsedS: number,
 ): Quaternion | null {
-  if (latest.magneticField) return getCompassAttitude(acceleration, latest.magneticField.vector);
+  if (latest.magneticField) {
+    return getCompassAttitude(acceleration, latest.magneticField.vector);
+  }
   const isMagnetometerPending = sensors.hasMagnetometer && elapsedS < MAGNETOMETER_TIMEOUT_S;
   return isMagnetometerPending ? null : getAttitudeAtHeading(acceleration, 0);
 }

@@ -19,7 +19,9 @@ export interface HuntCard {
 export function placeCards(wordIds: readonly string[], random: RandomSource): HuntCard[] {
   for (let attempt = 0; attempt < MAX_LAYOUT_ATTEMPTS; attempt += 1) {
     const cards = sampleLayout(wordIds, random);
-    if (cards) return cards;
+    if (cards) {
+      return cards;
+    }
   }
   throw new RangeError(`Cannot place ${wordIds.length} cards ${MIN_SEPARATION_DEG}° apart`);
 }
@@ -29,7 +31,9 @@ function sampleLayout(wordIds: readonly string[], random: RandomSource): HuntCar
   const cards: HuntCard[] = [];
   for (const wordId of wordIds) {
     const direction = sampleFreeDirection(cards, random);
-    if (!direction) return null;
+    if (!direction) {
+      return null;
+    }
     cards.push({ wordId, direction });
   }
   return cards;

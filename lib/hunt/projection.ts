@@ -8,7 +8,7 @@ const LONG_SIDE_FIELD_OF_VIEW_DEG = 65;
 /** Beyond this angle from the camera axis a card is outside even a square viewport. */
 const MAX_OFF_AXIS_DEG = 55;
 
-export interface Viewport {
+interface Viewport {
   width: number;
   height: number;
 }
@@ -64,7 +64,9 @@ export function projectCard(
   const center = toScreenAxes(toUnitVector(direction), pose);
   const depth = -center.z;
   const offAxisRad = Math.atan2(Math.hypot(center.x, center.y), depth);
-  if (offAxisRad > toRadians(MAX_OFF_AXIS_DEG)) return null;
+  if (offAxisRad > toRadians(MAX_OFF_AXIS_DEG)) {
+    return null;
+  }
 
   // The card's plane is spanned by `radial`, away from the camera axis, and `tangential`.
   const bearingRad = Math.atan2(-center.y, center.x);
@@ -82,4 +84,15 @@ export function projectCard(
     offAxisRad,
     spinRad: Math.atan2(getDotProduct(cardRight, tangential), getDotProduct(cardRight, radial)),
   };
+}
+
+/** Returns the offset of a card's centre from the viewport's centre, or zero if it is out of view. */
+export function getCardOffset(
+  direction: Direction,
+  pose: CameraPose,
+  focalLength: number,
+): { x: number; y: number } {
+  'worklet';
+  const projection = projectCard(direction, pose, focalLength);
+  return { x: projection?.translateX ?? 0, y: projection?.translateY ?? 0 };
 }

@@ -14,7 +14,9 @@ export const Z_AXIS: Vector3 = { x: 0, y: 0, z: 1 };
 export function createRotation(axis: Vector3, angleRad: number): Quaternion {
   'worklet';
   const axisLength = getMagnitude(axis);
-  if (axisLength === 0) return IDENTITY_ROTATION;
+  if (axisLength === 0) {
+    return IDENTITY_ROTATION;
+  }
   const { x, y, z } = scaleVector(axis, Math.sin(angleRad / 2) / axisLength);
   return { w: Math.cos(angleRad / 2), x, y, z };
 }

@@ -12,7 +12,7 @@ export function createHunt(id: string, wordIds: string[], now: Date): ArHunt {
 }
 
 /** Returns all XP that `hunt` has paid so far. */
-export function getHuntXp(hunt: ArHunt): number {
+export function getHuntXp(hunt: Pick<ArHunt, 'found' | 'status'>): number {
   const bonus = hunt.status === 'finished' ? XP_REWARDS.finishedHunt : 0;
   return hunt.found * XP_REWARDS.huntWord + bonus;
 }

@@ -17,8 +17,12 @@ export function createExpoCameraService(): CameraService {
 }
 
 function toCameraPermission({ status, canAskAgain }: PermissionResponse): CameraPermission {
-  if (status === PermissionStatus.GRANTED) return 'granted';
-  if (status === PermissionStatus.UNDETERMINED) return 'undetermined';
+  if (status === PermissionStatus.GRANTED) {
+    return 'granted';
+  }
+  if (status === PermissionStatus.UNDETERMINED) {
+    return 'undetermined';
+  }
   return canAskAgain ? 'denied' : 'blocked';
 }
 

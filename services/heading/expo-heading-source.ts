@@ -1,5 +1,5 @@
 import { Accelerometer, DeviceMotion, Gyroscope, Magnetometer } from 'expo-sensors';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import {
   applySensorSample,
@@ -40,9 +40,12 @@ export function createExpoHeadingSource(): HeadingSource {
         Magnetometer.isAvailableAsync(),
         DeviceMotion.isAvailableAsync(),
       ]);
-      if (!hasAccelerometer || !(hasGyroscope || hasMagnetometer)) return null;
+      if (!hasAccelerometer || !(hasGyroscope || hasMagnetometer)) {
+        return null;
+      }
       return createSensorTracker({ hasGyroscope, hasMagnetometer, hasDeviceMotion });
     },
+    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   };
 }
 
@@ -71,8 +74,12 @@ function createSensorTracker(sensors: DeviceSensors): HeadingTracker {
         }),
         subscribeToAcceleration(handleSample),
       ];
-      if (sensors.hasGyroscope) subscriptions.push(subscribeToRotationRate(handleSample));
-      if (sensors.hasMagnetometer) subscriptions.push(subscribeToMagneticField(handleSample));
+      if (sensors.hasGyroscope) {
+        subscriptions.push(subscribeToRotationRate(handleSample));
+      }
+      if (sensors.hasMagnetometer) {
+        subscriptions.push(subscribeToMagneticField(handleSample));
+      }
 
       return {
         remove() {
@@ -102,6 +109,8 @@ function subscribeToRotationRate(listener: SampleListener): Subscription {
   }
   DeviceMotion.setUpdateInterval(SAMPLE_INTERVAL_MS);
   return DeviceMotion.addListener(({ rotationRate }) => {
-    if (rotationRate) listener(convertIosRotationRate(rotationRate));
+    if (rotationRate) {
+      listener(convertIosRotationRate(rotationRate));
+    }
   });
 }

@@ -56,7 +56,9 @@ function simulateMotion(
 }
 
 function expectDirection({ attitude }: OrientationFilter, expected: Direction) {
-  if (!attitude) throw new Error('Expected an attitude, but filter.attitude is null');
+  if (!attitude) {
+    throw new Error('Expected an attitude, but filter.attitude is null');
+  }
   const actual = getCameraDirection(attitude);
   expect(getHeadingDifference(actual.headingDeg, expected.headingDeg)).toBeCloseTo(0, 1);
   expect(actual.elevationDeg).toBeCloseTo(expected.elevationDeg, 1);

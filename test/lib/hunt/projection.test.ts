@@ -25,7 +25,9 @@ function rotatePoint({ x, y }: { x: number; y: number }, angleRad: number) {
 
 /** Applies the transform chain of `projection` to a point of the card, as the renderer does. */
 function transformPoint(projection: CardProjection | null, point: { x: number; y: number }) {
-  if (!projection) throw new Error('Expected a visible card, but projection is null');
+  if (!projection) {
+    throw new Error('Expected a visible card, but projection is null');
+  }
   const spun = rotatePoint(point, projection.spinRad);
   const divisor = 1 - (spun.x * Math.sin(projection.offAxisRad)) / projection.perspective;
   const scaled = {

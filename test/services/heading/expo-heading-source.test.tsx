@@ -62,7 +62,9 @@ function stubDevice({ hasGyroscope = true, hasMagnetometer = true } = {}) {
 
 async function startTracking() {
   const tracker = await createExpoHeadingSource().createTracker();
-  if (!tracker) throw new Error('Expected a tracker, but createTracker resolved to null');
+  if (!tracker) {
+    throw new Error('Expected a tracker, but createTracker resolved to null');
+  }
   const listener = jest.fn();
   const getPose = () => listener.mock.lastCall[0];
   const getHeadingDeg = () => getCameraDirection(getPose()).headingDeg;

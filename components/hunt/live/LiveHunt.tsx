@@ -1,0 +1,53 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { LeaveGuard } from '@/components/navigation/LeaveGuard';
+import { PALETTES } from '@/constants/palette';
+import { useHeadingTracker } from '@/hooks/hunt/useHeadingTracker';
+import { useHunt } from '@/hooks/hunt/useHuntStore';
+import { useIsAppActive } from '@/hooks/hunt/useIsAppActive';
+
+import { CameraGate } from './CameraGate';
+import { FoundWordSheet } from './FoundWordSheet';
+import { Viewfinder } from './Viewfinder';
+
+/** The running hunt. The camera and the sensors run only while it is focused in the foreground. */
+export function LiveHunt(): ReactElement {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+  // Created above the camera, so that the heading survives a pause and a camera failure.
+  const tracker = useHeadingTracker();
+  const revealedCard = useHunt((state) => state.revealedCard);
+  const isFinished = useHunt((state) => state.hunt.status === 'finished');
+  const endHunt = useHunt((state) => state.endHunt);
+  // Deactivation rejects if Android has already destroyed the activity.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  return (
+    <View style={styles.screen}>
+      {isFocused && isAppActive && (
+        <CameraGate>
+          <Viewfinder tracker={tracker} />
+        </CameraGate>
+      )}
+      {revealedCard && <FoundWordSheet wordId={revealedCard.wordId} />}
+      {!isFinished && (
+        <LeaveGuard
+          title={t('hunt.leave.title')}
+          message={t('hunt.leave.message')}
+          leaveLabel={t('hunt.leave.confirm')}
+          keepsScreenOpen
+          onLeave={endHunt}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: PALETTES.dark.surface },
+});

@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { useServices } from '@/hooks/useServices';
+
+/** Tracks whether VoiceOver or TalkBack is on. */
+export function useIsScreenReaderEnabled(): boolean {
+  const { headingSource } = useServices();
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    void headingSource.isScreenReaderEnabled().then(setIsEnabled);
+    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setIsEnabled);
+    return () => subscription.remove();
+  }, [headingSource]);
+  return isEnabled;
+}
