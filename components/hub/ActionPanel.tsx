@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { BarkPanel } from '@/components/ui/BarkPanel';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Pictogram } from '@/components/ui/Pictogram';
-import { SPACING } from '@/constants/dimensions';
+import { MIN_TOUCH_TARGET_DP, SPACING } from '@/constants/dimensions';
 import { usePalette } from '@/hooks/useAppearance';
 import { useWindowClass } from '@/hooks/useWindowClass';
 
@@ -30,8 +30,8 @@ export function ActionPanel({ pictogram, title, message, action }: ActionPanelPr
   );
   return (
     <BarkPanel style={[styles.panel, !isTablet && styles.phonePanel]}>
-      <View style={styles.row}>
-        <Pictogram name={pictogram} size={isTablet ? 56 : 38} color={palette.rewardText} />
+      <View style={[styles.row, !isTablet && styles.phoneRow]}>
+        <Pictogram name={pictogram} size={isTablet ? 56 : 36} color={palette.rewardText} />
         <View accessible style={styles.texts}>
           <AppText variant={isTablet ? 'heading' : 'bodyBold'}>{title}</AppText>
           <AppText variant={isTablet ? 'body' : 'caption'} color="textMuted">
@@ -48,7 +48,13 @@ export function ActionPanel({ pictogram, title, message, action }: ActionPanelPr
 const styles = StyleSheet.create({
   panel: { gap: SPACING.md },
   phonePanel: { padding: 14 },
-  row: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: {
+    minHeight: MIN_TOUCH_TARGET_DP,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+  },
+  phoneRow: { gap: 10 },
   texts: { flex: 1 },
   tabletButton: { paddingHorizontal: SPACING.xxl },
 });

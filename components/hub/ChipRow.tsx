@@ -1,22 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/dimensions';
 import { useWindowClass } from '@/hooks/useWindowClass';
 
-/** Lays out chips: they wrap on a tablet, and scroll from edge to edge on a phone. */
+/** One row of chips that scrolls sideways across the page margins. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
-  const { isTablet, pageMargin } = useWindowClass();
-  if (isTablet) {
-    return <View style={styles.wrappingRow}>{children}</View>;
-  }
+  const { pageMargin } = useWindowClass();
   return (
     <View style={{ marginHorizontal: -pageMargin }}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.scrollingRow, { paddingHorizontal: pageMargin }]}
+        contentContainerStyle={[styles.row, { paddingHorizontal: pageMargin }]}
       >
         {children}
       </ScrollView>
@@ -24,7 +20,4 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  scrollingRow: { gap: SPACING.sm },
-});
+const styles = StyleSheet.create({ row: { gap: 6 } });

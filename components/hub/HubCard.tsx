@@ -29,7 +29,7 @@ export function HubCard({
   onPress,
 }: HubCardProps): ReactElement {
   const { t } = useTranslation();
-  const { isTablet } = useWindowClass();
+  const { isTablet, isCompactHeight } = useWindowClass();
   const topArtworkStyle = isTablet ? styles.tabletArtwork : styles.phoneArtwork;
   return (
     <TouchableCard
@@ -43,7 +43,7 @@ export function HubCard({
       >
         <AppText variant={isTablet ? 'heading' : 'bodyBold'}>{title}</AppText>
         {isTablet && <AppText variant="caption">{t(`hub.descriptions.${name}`)}</AppText>}
-        <AppText variant="caption" color="textMuted">
+        <AppText variant={isCompactHeight ? 'footnote' : 'caption'} color="textMuted">
           {subtitle}
         </AppText>
         {note !== undefined && (
@@ -59,9 +59,9 @@ export function HubCard({
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: 0 },
   horizontalCard: { flexDirection: 'row-reverse' },
-  phoneArtwork: { height: 76 },
+  phoneArtwork: { height: 72 },
   tabletArtwork: { height: 148 },
-  sideArtwork: { width: '48%', minHeight: 76 },
+  sideArtwork: { width: '48%', minHeight: 72 },
   texts: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   tabletTexts: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.lg },
   sideTexts: { flex: 1, justifyContent: 'center' },

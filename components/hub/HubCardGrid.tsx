@@ -41,7 +41,7 @@ function GameCell({ gameType, columnCount, filter, onSelectGame }: GameCellProps
           playCount > 0 ? t('hub.stats', { bestScore, count: playCount }) : t('hub.notPlayed')
         }
         note={isTimeline && (filter.eraId || filter.chapterId) ? t('hub.timelineNote') : undefined}
-        isHorizontal={isWide}
+        isHorizontal={isWide && columnCount === 2}
         onPress={() => onSelectGame(gameType)}
       />
     </GridCell>

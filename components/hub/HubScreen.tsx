@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { SPACING } from '@/constants/dimensions';
 import { useWordFilter } from '@/hooks/hub/useWordFilter';
 
-import { FilterBar } from './filters/FilterBar';
+import { FilterChips } from './filters/FilterChips';
+import { FilterSummary } from './filters/FilterSummary';
 import { HubCardGrid } from './HubCardGrid';
 import { ReviewCard } from './ReviewCard';
 import { useGameLauncher } from './useGameLauncher';
@@ -17,12 +19,17 @@ export function HubScreen(): ReactElement {
   const [filter, setFilter] = useWordFilter();
   const { launchGame, blockedGameType, clearBlockedGame } = useGameLauncher();
   return (
-    <Screen header={<ScreenTitle title={t('common.tabs.games')} />}>
+    <Screen
+      header={
+        <ScreenTitle title={t('common.tabs.games')}>
+          <FilterSummary filter={filter} onChange={setFilter} />
+        </ScreenTitle>
+      }
+      contentStyle={styles.content}
+    >
       <ReviewCard onStartQuiz={() => launchGame('quiz', filter)} />
-      <View>
-        <FilterBar filter={filter} onChange={setFilter} />
-        <HubCardGrid filter={filter} onSelectGame={(gameType) => launchGame(gameType, filter)} />
-      </View>
+      <FilterChips filter={filter} onChange={setFilter} />
+      <HubCardGrid filter={filter} onSelectGame={(gameType) => launchGame(gameType, filter)} />
       {blockedGameType && (
         <WideningSheet
           gameType={blockedGameType}
@@ -37,3 +44,5 @@ export function HubScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: SPACING.sm } });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { openGame } from '@/components/navigation/routes';
-import { useProgress } from '@/hooks/useProgress';
+import { useCorpus, useProgress } from '@/hooks/useProgress';
 import { useToday } from '@/hooks/useToday';
 import { summarizeReviews } from '@/lib/review/review-summary';
 
@@ -16,7 +16,7 @@ interface ReviewCardProps {
 export function ReviewCard({ onStartQuiz }: ReviewCardProps): ReactElement {
   const { t } = useTranslation();
   const wordProgress = useProgress((progress) => progress.words);
-  const summary = summarizeReviews(wordProgress, useToday());
+  const summary = summarizeReviews(useCorpus().words, wordProgress, useToday());
 
   switch (summary.status) {
     case 'due':

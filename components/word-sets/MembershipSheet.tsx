@@ -6,8 +6,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/overlay/Sheet';
-import { useCommitChange, useProgress } from '@/hooks/useProgress';
-import { toggleWordInSet } from '@/lib/word-sets/word-set-rules';
+import { useCommitChange, useCorpus, useProgress } from '@/hooks/useProgress';
+import { getWordSetWords, toggleWordInSet } from '@/lib/word-sets/word-set-rules';
 
 import { CheckboxMark } from './CheckboxMark';
 import { CreateWordSetDialog } from './CreateWordSetDialog';
@@ -21,6 +21,7 @@ interface MembershipSheetProps {
 /** Lists every set with a checkbox for `wordId`. Each press is stored at once. */
 export function MembershipSheet({ wordId, onClose }: MembershipSheetProps): ReactElement {
   const { t } = useTranslation();
+  const corpus = useCorpus();
   const wordSets = useProgress((progress) => progress.wordSets);
   const commitChange = useCommitChange();
   const [isCreating, setIsCreating] = useState(false);
@@ -48,7 +49,7 @@ export function MembershipSheet({ wordId, onClose }: MembershipSheetProps): Reac
               role="checkbox"
               aria-checked={isChecked}
               title={wordSet.name}
-              subtitle={t('common.wordCount', { count: wordSet.wordIds.length })}
+              subtitle={t('common.wordCount', { count: getWordSetWords(wordSet, corpus).length })}
               leading={<WordSetEmblem wordSet={wordSet} />}
               trailing={<CheckboxMark isChecked={isChecked} />}
               onPress={() =>

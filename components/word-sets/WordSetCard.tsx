@@ -11,6 +11,7 @@ import { SPACING } from '@/constants/dimensions';
 import { usePalette } from '@/hooks/useAppearance';
 import { useCorpus } from '@/hooks/useProgress';
 import type { WordSet } from '@/lib/progress/types';
+import { getWordSetWords } from '@/lib/word-sets/word-set-rules';
 
 import { openWordSet } from './routes';
 
@@ -22,13 +23,14 @@ const PREVIEW_WORD_COUNT = 5;
 const EMBLEM_SIZE_DP = 38;
 
 /** A set's name, size and first icons. Pressing it opens the set. */
-export function WordSetCard({ wordSet: { id, name, wordIds } }: WordSetCardProps): ReactElement {
+export function WordSetCard({ wordSet }: WordSetCardProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const corpus = useCorpus();
-  const previewWords = wordIds.slice(0, PREVIEW_WORD_COUNT).map(corpus.getWord);
-  const remainingCount = wordIds.length - previewWords.length;
-  const subtitle = t('common.wordCount', { count: wordIds.length });
+  const { id, name } = wordSet;
+  const words = getWordSetWords(wordSet, useCorpus());
+  const previewWords = words.slice(0, PREVIEW_WORD_COUNT);
+  const remainingCount = words.length - previewWords.length;
+  const subtitle = t('common.wordCount', { count: words.length });
   return (
     <TouchableCard
       aria-label={`${name}. ${subtitle}`}

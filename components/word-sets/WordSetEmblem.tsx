@@ -6,6 +6,7 @@ import { Pictogram } from '@/components/ui/Pictogram';
 import { usePalette } from '@/hooks/useAppearance';
 import { useCorpus } from '@/hooks/useProgress';
 import type { WordSet } from '@/lib/progress/types';
+import { getWordSetWords } from '@/lib/word-sets/word-set-rules';
 
 interface WordSetEmblemProps {
   wordSet?: WordSet;
@@ -16,9 +17,9 @@ interface WordSetEmblemProps {
 export function WordSetEmblem({ wordSet, size = 42 }: WordSetEmblemProps): ReactElement {
   const palette = usePalette();
   const corpus = useCorpus();
-  const firstWordId = wordSet?.wordIds[0];
-  if (firstWordId !== undefined) {
-    return <EraEmblem entry={corpus.getWord(firstWordId)} size={size} />;
+  const firstWord = wordSet && getWordSetWords(wordSet, corpus)[0];
+  if (firstWord) {
+    return <EraEmblem entry={firstWord} size={size} />;
   }
   return (
     <Disc size={size} color={palette.panel}>

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionPanel } from '@/components/hub/ActionPanel';
-import { Grid, GridCell } from '@/components/hub/Grid';
 import { Button } from '@/components/ui/Button';
+import { ColumnPair } from '@/components/ui/ColumnPair';
 import { Screen } from '@/components/ui/Screen';
 import { WordSection } from '@/components/word/WordSection';
 import { SPACING } from '@/constants/dimensions';
 import { useCorpus } from '@/hooks/useProgress';
+import { getWordSetWords } from '@/lib/word-sets/word-set-rules';
 
 import { EmptyWordSetView } from './EmptyWordSetView';
 import { openFlipCards, openWordPicker } from './routes';
@@ -17,12 +18,9 @@ import { WordSetGames } from './WordSetGames';
 import type { WordSetProps } from './WordSetGate';
 import { WordSetHeader } from './WordSetHeader';
 
-const MIN_SECTION_WIDTH_DP = 320;
-
 function WordSetContent({ wordSet }: WordSetProps): ReactElement {
   const { t } = useTranslation();
-  const corpus = useCorpus();
-  const words = wordSet.wordIds.map(corpus.getWord);
+  const words = getWordSetWords(wordSet, useCorpus());
   return (
     <View style={styles.content}>
       <ActionPanel
@@ -31,18 +29,12 @@ function WordSetContent({ wordSet }: WordSetProps): ReactElement {
         message={t('sets.cards.description')}
         action={{ label: t('sets.cards.open'), onPress: () => openFlipCards(wordSet.id) }}
       />
-      <Grid minColumnWidth={MIN_SECTION_WIDTH_DP} maxColumnCount={2}>
-        {(columnCount) => (
-          <>
-            <GridCell columnCount={columnCount}>
-              <WordSetGames wordSetId={wordSet.id} />
-            </GridCell>
-            <GridCell columnCount={columnCount}>
-              <WordSection title={t('common.wordCount', { count: words.length })} words={words} />
-            </GridCell>
-          </>
-        )}
-      </Grid>
+      <ColumnPair
+        first={<WordSetGames wordSetId={wordSet.id} />}
+        second={
+          <WordSection title={t('common.wordCount', { count: words.length })} words={words} />
+        }
+      />
     </View>
   );
 }

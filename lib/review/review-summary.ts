@@ -1,3 +1,4 @@
+import type { Word } from '@/lib/corpus/types';
 import { countDaysBetween, type LocalDate } from '@/lib/local-date';
 import type { Progress } from '@/lib/progress/types';
 
@@ -10,12 +11,16 @@ export type ReviewSummary =
   /** No word has a review state. */
   | { status: 'empty' };
 
-export function summarizeReviews(wordProgress: Progress['words'], today: LocalDate): ReviewSummary {
-  const words = Object.values(wordProgress);
+/** Considers only `words`, because `wordProgress` also keeps the rows of retired words. */
+export function summarizeReviews(
+  words: readonly Word[],
+  wordProgress: Progress['words'],
+  today: LocalDate,
+): ReviewSummary {
   const countDueWords = (date: LocalDate): number =>
-    words.filter((word) => isWordDue(word, date)).length;
+    words.filter(({ id }) => isWordDue(wordProgress[id], date)).length;
 
-  const [firstDueDate] = words.flatMap((word) => word.review?.dueDate ?? []).sort();
+  const [firstDueDate] = words.flatMap(({ id }) => wordProgress[id]?.review?.dueDate ?? []).sort();
   if (firstDueDate === undefined) {
     return { status: 'empty' };
   }

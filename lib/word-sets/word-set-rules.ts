@@ -1,3 +1,4 @@
+import type { Corpus, Word } from '@/lib/corpus/types';
 import type { Progress, ProgressChange, WordSet } from '@/lib/progress/types';
 
 export function findWordSet(
@@ -5,6 +6,11 @@ export function findWordSet(
   wordSetId: string | undefined,
 ): WordSet | undefined {
   return progress.wordSets.find(({ id }) => id === wordSetId);
+}
+
+/** Returns a set's words in the order added, without those that a corpus update has retired. */
+export function getWordSetWords(wordSet: WordSet, corpus: Corpus): Word[] {
+  return wordSet.wordIds.flatMap((wordId) => corpus.words.find(({ id }) => id === wordId) ?? []);
 }
 
 /** `fields.name` must have passed `findNameError`. */

@@ -16,6 +16,7 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useCorpus } from '@/hooks/useProgress';
+import { getWordSetWords } from '@/lib/word-sets/word-set-rules';
 
 import { HeadwordFace, MeaningFace } from './card-faces';
 import { CardControls } from './CardControls';
@@ -32,11 +33,10 @@ export function FlipCardsScreen({ wordSet }: WordSetProps): ReactElement {
   useKeepAwake();
   const { t } = useTranslation();
   const language = useLanguage();
-  const corpus = useCorpus();
   const playFeedback = useFeedback();
   const [cardSize, handleLayout] = useMeasuredSize();
   const [page, setPage] = useState<Page>({ index: 0, entryStep: 1, isFlipped: false });
-  const words = wordSet.wordIds.map(corpus.getWord);
+  const words = getWordSetWords(wordSet, useCorpus());
   const word = words[page.index];
   const visibleText = page.isFlipped ? word?.meaning[language] : word?.headword;
   useAnnouncement(visibleText);

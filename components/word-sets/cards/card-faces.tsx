@@ -123,7 +123,7 @@ export function MeaningFace({ word, cardSize }: CardFaceProps): ReactElement {
         text={word.meaning[language]}
         cardSize={cardSize}
         heightFraction={0.5}
-        fontSizeFraction={0.17}
+        fontSizeFraction={cardSize.width > cardSize.height ? 0.17 : 0.13}
       />
     </Card>
   );

@@ -17,6 +17,7 @@ import { useCorpus } from '@/hooks/useProgress';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import { useWordSearch } from '@/hooks/useWordSearch';
 import type { EraId, Word } from '@/lib/corpus/types';
+import { getWordSetWords } from '@/lib/word-sets/word-set-rules';
 
 import { PickerList } from './PickerList';
 
@@ -33,6 +34,7 @@ export function WordPickerScreen({ wordSet }: WordSetProps): ReactElement {
   const corpus = useCorpus();
   const { isLandscape } = useWindowClass();
   const corpusScope: Scope = { id: 'all', words: corpus.words };
+  const selectedWords = getWordSetWords(wordSet, corpus);
   const [scope, setScope] = useState(corpusScope);
   const { query, setQuery, matches } = useWordSearch(scope.words);
 
@@ -65,9 +67,9 @@ export function WordPickerScreen({ wordSet }: WordSetProps): ReactElement {
       {!isLandscape && searchField}
       <ChipRow>
         {renderScopeChip(t('common.allEras'), corpusScope)}
-        {renderScopeChip(t('sets.picker.selectedCount', { total: wordSet.wordIds.length }), {
+        {renderScopeChip(t('sets.picker.selectedCount', { total: selectedWords.length }), {
           id: 'selected',
-          words: wordSet.wordIds.map(corpus.getWord),
+          words: selectedWords,
         })}
         {corpus.eras.map(({ id, title }) =>
           renderScopeChip(title[language], { id, words: corpus.getEraWords(id) }),
