@@ -1,1 +1,1 @@
-export { LoadingScreen as default } from '@/components/root/LoadingScreen';
+export { MuseumScreen as default } from '@/components/museum/MuseumScreen';

@@ -1,5 +1,5 @@
 import type { Word } from '@/lib/corpus/types';
-import { createSearchKey, normalizeLetters } from '@/lib/text/normalize';
+import { createSearchKey } from '@/lib/text/normalize';
 import { transliterateWord } from '@/lib/text/transliterate';
 
 import { createQueryKey } from './query-key';
@@ -28,8 +28,9 @@ const MATCH_RULES: MatchRule[] = [
 
 const keysByWord = new WeakMap<Word, WordKeys>();
 
+/** Normalises all `texts` in one call, which shortens the first search of a large corpus. */
 function createSearchKeys(texts: (string | undefined)[]): string[] {
-  return texts.filter((text) => text !== undefined).map(createSearchKey);
+  return createSearchKey(texts.filter(Boolean).join('|')).split('|');
 }
 
 function createWordKeys({ headword, historicalSpelling, modernRelative, meaning }: Word): WordKeys {
@@ -38,7 +39,7 @@ function createWordKeys({ headword, historicalSpelling, modernRelative, meaning 
     historicalSpelling,
     transliterateWord(headword),
     // ё is transliterated as either "yo" or "e".
-    transliterateWord(normalizeLetters(headword)),
+    transliterateWord(headword.replaceAll('ё', 'е')),
   ]);
   const meanings = createSearchKeys([modernRelative, meaning.ru, meaning.en]);
   return {

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDictionaryMode } from '@/hooks/museum/useDictionaryMode';
+import type { Exhibit } from '@/lib/museum/exhibits';
+
+import { MuseumNotice } from './MuseumNotice';
+
+interface CollectionNoticeProps {
+  exhibits: readonly Exhibit[];
+}
+
+/** Explains why all `exhibits` are readable (dictionary mode) or why none is (a new collection). */
+export function CollectionNotice({ exhibits }: CollectionNoticeProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { isDictionaryMode, setDictionaryMode } = useDictionaryMode();
+  if (isDictionaryMode) {
+    return (
+      <MuseumNotice
+        pictogram="open-book"
+        title={t('museum.dictionary.title')}
+        message={t('museum.dictionary.status')}
+        actionLabel={t('museum.dictionary.disable')}
+        onAction={() => setDictionaryMode(false)}
+      />
+    );
+  }
+  if (exhibits.length > 0 && exhibits.every(({ status }) => status === 'hidden')) {
+    return (
+      <MuseumNotice
+        pictogram="greek-temple"
+        title={t('museum.introduction.title')}
+        message={t('museum.introduction.message')}
+        actionLabel={t('museum.introduction.action')}
+        onAction={() => router.navigate('/')}
+      />
+    );
+  }
+  return null;
+}

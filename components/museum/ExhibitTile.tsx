@@ -1,0 +1,112 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Pictogram } from '@/components/ui/Pictogram';
+import { Touchable } from '@/components/ui/Touchable';
+import { Headword } from '@/components/word/Headword';
+import { RADIUS, SPACING } from '@/constants/dimensions';
+import { createStyleHook } from '@/hooks/create-style-hook';
+import { useExhibitLabel } from '@/hooks/museum/useExhibitLabel';
+import { usePalette } from '@/hooks/useAppearance';
+import { type Exhibit, getFirstLetter } from '@/lib/museum/exhibits';
+import { MAX_TILE_FONT_SCALE } from '@/lib/museum/grid-layout';
+
+import { createArchStyle } from './arch-style';
+import { ExhibitMark } from './ExhibitMark';
+
+interface ExhibitTileProps extends Exhibit {
+  width: number;
+  onPress: (exhibit: Exhibit) => void;
+}
+
+/** Border width plus padding, which is the same for every status. */
+const FRAME_WIDTH_DP = 6;
+const MAX_ARTWORK_HEIGHT_DP = 108;
+
+/** An arched tile: a word's icon and headword, or its silhouette and first letter. */
+export const ExhibitTile = memo(function ExhibitTile({
+  width,
+  onPress,
+  ...exhibit
+}: ExhibitTileProps): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const label = useExhibitLabel(exhibit);
+  const { word, status, isFavourite } = exhibit;
+  const { foreground, container } = palette.eras[word.eraId];
+  const isCollected = status === 'collected' || status === 'learned';
+  const artworkHeight = Math.min(Math.round(width * 0.8), MAX_ARTWORK_HEIGHT_DP);
+  const textProps = {
+    variant: 'subheading',
+    isCentered: true,
+    maxFontSizeMultiplier: MAX_TILE_FONT_SCALE,
+  } as const;
+
+  return (
+    <Touchable
+      aria-label={label}
+      pressedScale={0.95}
+      onPress={() => onPress(exhibit)}
+      style={[
+        styles.tile,
+        createArchStyle(width, RADIUS.button),
+        isCollected && styles.collected,
+        status === 'learned' && styles.learned,
+      ]}
+    >
+      <View
+        style={[
+          styles.artwork,
+          createArchStyle(width - 2 * FRAME_WIDTH_DP, RADIUS.key),
+          { height: artworkHeight },
+          isCollected && { backgroundColor: container },
+        ]}
+      >
+        <Pictogram
+          name={word.icon}
+          size={Math.round(artworkHeight * 0.62)}
+          color={status === 'hidden' ? palette.border : foreground}
+        />
+      </View>
+      <View style={styles.caption}>
+        {status === 'hidden' ? (
+          <AppText color="textMuted" {...textProps}>
+            {getFirstLetter(word)}
+          </AppText>
+        ) : (
+          <Headword word={word} maxFontSize={16} {...textProps} />
+        )}
+      </View>
+      {isFavourite && <ExhibitMark type="favourite" style={styles.favouriteMark} />}
+      {status === 'learned' && <ExhibitMark type="learned" style={styles.learnedMark} />}
+    </Touchable>
+  );
+});
+
+const useStyles = createStyleHook((palette) => ({
+  tile: {
+    alignItems: 'center',
+    paddingVertical: FRAME_WIDTH_DP - 1,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: palette.panelBorder,
+  },
+  collected: {
+    borderStyle: 'solid',
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
+  learned: { paddingVertical: FRAME_WIDTH_DP - 2, borderWidth: 2, borderColor: palette.reward },
+  artwork: { alignItems: 'center', justifyContent: 'center', paddingTop: SPACING.sm },
+  caption: {
+    flexGrow: 1,
+    minHeight: 30,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingTop: SPACING.xs,
+    paddingHorizontal: 2,
+  },
+  favouriteMark: { position: 'absolute', top: SPACING.xs, left: SPACING.xs },
+  learnedMark: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
+}));

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDictionaryMode } from '@/hooks/museum/useDictionaryMode';
+
+import { MuseumNotice } from './MuseumNotice';
+
+interface HiddenMatchesNoticeProps {
+  count: number;
+}
+
+/** Follows the visible search results when `count` hidden words match as well. */
+export function HiddenMatchesNotice({ count }: HiddenMatchesNoticeProps): ReactElement {
+  const { t } = useTranslation();
+  const { setDictionaryMode } = useDictionaryMode();
+  return (
+    <MuseumNotice
+      pictogram="padlock"
+      title={t('museum.moreMatches.title', { count })}
+      message={t('museum.moreMatches.message')}
+      actionLabel={t('museum.moreMatches.action')}
+      onAction={() => setDictionaryMode(true)}
+    />
+  );
+}

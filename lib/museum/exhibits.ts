@@ -1,0 +1,64 @@
+import type { Word } from '@/lib/corpus/types';
+import type { Progress, WordProgress } from '@/lib/progress/types';
+import { createSearchKey } from '@/lib/text/normalize';
+
+export const MUSEUM_FILTERS = ['all', 'collected', 'learned', 'favourite'] as const;
+export type MuseumFilter = (typeof MUSEUM_FILTERS)[number];
+
+/** A word as the museum shows it. */
+export interface Exhibit {
+  word: Word;
+  /** `hidden` is a silhouette. `readable` shows a word that is not collected. */
+  status: 'hidden' | 'readable' | 'collected' | 'learned';
+  isFavourite: boolean;
+}
+
+interface SelectionOptions {
+  wordProgress: Progress['words'];
+  filter: MuseumFilter;
+  isDictionaryMode: boolean;
+  isSearching: boolean;
+}
+
+export interface ExhibitSelection {
+  exhibits: Exhibit[];
+  /** Number of search matches omitted from `exhibits` because they are hidden. */
+  hiddenMatchCount: number;
+}
+
+export function sortByHeadword(words: readonly Word[]): Word[] {
+  return words
+    .map((word) => ({ word, sortKey: createSearchKey(word.headword) }))
+    .sort((a, b) => Number(a.sortKey > b.sortKey) - Number(a.sortKey < b.sortKey))
+    .map(({ word }) => word);
+}
+
+export function getFirstLetter(word: Word): string {
+  return word.headword.charAt(0).toUpperCase();
+}
+
+function getStatus(stored: WordProgress | undefined, isDictionaryMode: boolean): Exhibit['status'] {
+  if (stored?.collected) {
+    return stored.learned ? 'learned' : 'collected';
+  }
+  // A favourite was marked on its detail screen, so a silhouette would only make it unreachable.
+  return isDictionaryMode || stored?.favourite ? 'readable' : 'hidden';
+}
+
+/** Returns the exhibits of the `words` that pass `filter`, in order. A search omits hidden ones. */
+export function selectExhibits(
+  words: readonly Word[],
+  { wordProgress, filter, isDictionaryMode, isSearching }: SelectionOptions,
+): ExhibitSelection {
+  const candidates = words
+    .filter((word) => filter === 'all' || wordProgress[word.id]?.[filter])
+    .map((word) => ({
+      word,
+      status: getStatus(wordProgress[word.id], isDictionaryMode),
+      isFavourite: wordProgress[word.id]?.favourite ?? false,
+    }));
+  const exhibits = isSearching
+    ? candidates.filter(({ status }) => status !== 'hidden')
+    : candidates;
+  return { exhibits, hiddenMatchCount: candidates.length - exhibits.length };
+}

@@ -1,0 +1,134 @@
+import { screen } from '@testing-library/react-native';
+
+import { sortByHeadword } from '@/lib/museum/exhibits';
+import { removeStressMarks } from '@/lib/text/normalize';
+import { getTextContent, pressButton, pressElement, typeText } from '@/test/support/interactions';
+import { createTestServices, renderApp } from '@/test/support/render-app';
+import { corpus, getWordByText } from '@/test/support/shipped-corpus';
+import { openTestStore } from '@/test/support/test-store';
+
+const [firstWord] = sortByHeadword(corpus.getEraWords('early-rus'));
+const veche = getWordByText('вече');
+
+async function renderMuseum(collectedWordIds: string[] = []) {
+  const services = await createTestServices();
+  if (collectedWordIds.length > 0) {
+    await (await openTestStore(services)).playQuiz(collectedWordIds);
+  }
+  return renderApp(services, { url: '/museum' });
+}
+
+function getSilhouettes() {
+  return screen.getAllByLabelText(/^Undiscovered word/);
+}
+
+test('the count shows collected words out of the whole corpus', async () => {
+  await renderMuseum([firstWord.id, veche.id]);
+
+  expect(screen.getByText(`2 / ${corpus.words.length}`)).toBeOnTheScreen();
+});
+
+test('the grid mounts only the tiles near the viewport', async () => {
+  await renderMuseum();
+
+  expect(getSilhouettes().length).toBeLessThan(corpus.words.length / 4);
+});
+
+test('pressing a silhouette names the chapter that contains the word', async () => {
+  await renderMuseum();
+
+  await pressElement(getSilhouettes()[0]);
+
+  const { order } = corpus.getChapter(firstWord.chapterId);
+  expect(screen.getByText(`Early Rus, chapter ${order}`)).toBeOnTheScreen();
+});
+
+test('neither a silhouette nor its sheet renders the headword', async () => {
+  await renderMuseum();
+
+  await pressElement(getSilhouettes()[0]);
+
+  const renderedText = removeStressMarks(getTextContent(screen.root));
+  expect(renderedText).toContain(`It starts with “${firstWord.headword[0].toUpperCase()}”`);
+  expect(renderedText).not.toContain(firstWord.headword);
+});
+
+test.each([
+  ['Collected', 'Nothing collected yet'],
+  ['Learned', 'No learned words yet'],
+  ['Favourites', 'No favourites yet'],
+])('the %s filter has its own empty state', async (filterName, expected) => {
+  await renderMuseum();
+
+  await pressButton(filterName);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('a word marked on its detail screen appears under Favourites', async () => {
+  await renderMuseum([firstWord.id]);
+  await pressButton(`${firstWord.headword}, collected`);
+
+  await pressButton('Add to favourites');
+  await pressButton('Back');
+  await pressButton('Favourites');
+
+  expect(screen.getByLabelText(`${firstWord.headword}, collected, favourite`)).toBeOnTheScreen();
+});
+
+describe('search', () => {
+  test('lists a collected word with its meaning', async () => {
+    await renderMuseum([veche.id]);
+
+    await typeText('Search words', ' ВѢЧЕ ');
+
+    expect(screen.getByText(veche.meaning.en)).toBeOnTheScreen();
+  });
+
+  test('counts an undiscovered match without showing it', async () => {
+    await renderMuseum();
+
+    await typeText('Search words', veche.meaning.ru);
+
+    expect(screen.getByText('1 undiscovered word matches')).toBeOnTheScreen();
+    expect(screen.queryByText(veche.meaning.en)).toBeNull();
+  });
+
+  test('offers to remove a filter that excludes every match', async () => {
+    await renderMuseum([veche.id]);
+    await pressButton('Learned');
+    await typeText('Search words', 'veche');
+
+    await pressButton('Search all words');
+
+    expect(screen.getByText(veche.meaning.en)).toBeOnTheScreen();
+  });
+
+  test('offers a reset when nothing matches', async () => {
+    await renderMuseum();
+    await typeText('Search words', '%');
+
+    await pressButton('Reset search');
+
+    expect(screen.getByText('Hall of Early Rus')).toBeOnTheScreen();
+  });
+});
+
+describe('dictionary mode', () => {
+  beforeEach(async () => {
+    await renderMuseum();
+    await typeText('Search words', 'veche');
+    await pressButton('Turn on dictionary mode');
+  });
+
+  test('shows an undiscovered match without collecting it', () => {
+    expect(screen.getByText(veche.meaning.en)).toBeOnTheScreen();
+    expect(screen.getByText(`0 / ${corpus.words.length}`)).toBeOnTheScreen();
+  });
+
+  test('can be turned off from its notice', async () => {
+    await pressButton('Turn off');
+
+    expect(screen.queryByText(veche.meaning.en)).toBeNull();
+  });
+});
