@@ -1,0 +1,44 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { openGame } from '@/components/navigation/routes';
+import { Button } from '@/components/ui/Button';
+import { useCorpus } from '@/hooks/useProgress';
+import { useWindowClass } from '@/hooks/useWindowClass';
+
+import { LandscapeLayout } from './LandscapeLayout';
+import { NoteEditor } from './NoteEditor';
+import { PortraitLayout } from './PortraitLayout';
+import { WordEntry } from './WordEntry';
+
+interface WordDetailScreenProps {
+  wordId: string;
+}
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+
+/** The full entry of a word, whether or not it is collected. */
+export function WordDetailScreen({ wordId }: WordDetailScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet, isLandscape } = useWindowClass();
+  const { fontScale } = useWindowDimensions();
+  const word = useCorpus().getWord(wordId);
+  const [isEditingNote, setIsEditingNote] = useState(false);
+  const Layout = isLandscape ? LandscapeLayout : PortraitLayout;
+  const startPractice = (): void => openGame({ origin: 'practice', wordId });
+
+  return (
+    <>
+      <Layout word={word} footer={<Button label={t('word.practise')} onPress={startPractice} />}>
+        <WordEntry
+          word={word}
+          hasTwoColumns={isTablet && !isLandscape && fontScale <= MAX_TWO_COLUMN_FONT_SCALE}
+          onEditNote={() => setIsEditingNote(true)}
+        />
+      </Layout>
+      {/* Outside `Layout`, which remounts on rotation and would discard the draft. */}
+      {isEditingNote && <NoteEditor wordId={wordId} onClose={() => setIsEditingNote(false)} />}
+    </>
+  );
+}

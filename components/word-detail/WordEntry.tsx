@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { AddToWordSetButton } from '@/components/word-sets/AddToWordSetButton';
+import { SPACING } from '@/constants/dimensions';
+import { useLanguage } from '@/hooks/useLanguage';
+import type { Word } from '@/lib/corpus/types';
+
+import { CitationPanel } from './CitationPanel';
+import { DetailSection } from './DetailSection';
+import { EraFactCard } from './EraFactCard';
+import { FactsCard } from './FactsCard';
+import { LearningCard } from './LearningCard';
+import { NoteCard } from './NoteCard';
+
+interface WordEntryProps {
+  word: Word;
+  /** Places the cards beside the article instead of below it. */
+  hasTwoColumns: boolean;
+  onEditNote: () => void;
+}
+
+/** The article about a word, its reference cards and the user's own data. */
+export function WordEntry({ word, hasTwoColumns, onEditNote }: WordEntryProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return (
+    <View style={[styles.stack, hasTwoColumns && styles.columns]}>
+      <View style={[styles.stack, hasTwoColumns && styles.articleColumn]}>
+        <AppText variant="reading">{word.description[language]}</AppText>
+        <DetailSection title={t('word.sections.examples')}>
+          {word.examples.map((example) => (
+            <CitationPanel key={example.text} example={example} />
+          ))}
+        </DetailSection>
+        <DetailSection title={t('word.sections.origin')}>
+          <AppText variant="reading">{word.origin[language]}</AppText>
+        </DetailSection>
+        <DetailSection title={t('word.sections.context')}>
+          <AppText variant="reading">{word.context[language]}</AppText>
+        </DetailSection>
+      </View>
+      <View style={[styles.stack, hasTwoColumns && styles.cardColumn]}>
+        <DetailSection title={t('word.sections.facts')}>
+          <FactsCard word={word} />
+          <EraFactCard word={word} />
+        </DetailSection>
+        <DetailSection title={t('word.sections.progress')}>
+          <LearningCard wordId={word.id} />
+          <NoteCard wordId={word.id} onEdit={onEditNote} />
+          <AddToWordSetButton wordId={word.id} />
+        </DetailSection>
+        <AppText variant="footnote" color="textMuted">
+          {t('word.provenance')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: 20 },
+  columns: { flexDirection: 'row', gap: SPACING.xxl },
+  articleColumn: { flex: 4 },
+  cardColumn: { flex: 3 },
+});
