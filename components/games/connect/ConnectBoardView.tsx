@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BoardProps } from '@/components/games/board-props';
+import { BoardTitle } from '@/components/games/drag/BoardTitle';
 import { DragArea } from '@/components/games/drag/DragArea';
 import { NotePanel } from '@/components/games/drag/NotePanel';
 import { AppText } from '@/components/ui/AppText';
@@ -14,19 +15,11 @@ import { ConnectCards } from './ConnectCards';
 
 export function ConnectBoardView(props: BoardProps<ConnectBoard, Connection>): ReactElement {
   const { t } = useTranslation();
-  const { isLandscape, isTablet, isCompactHeight } = useWindowClass();
-  const phoneTitleVariant = isCompactHeight && !isLandscape ? 'subheading' : 'heading';
+  const { isLandscape, isTablet } = useWindowClass();
 
   const note = (
     <NotePanel answer={props.board.answers.at(-1)} isExpanded={isLandscape}>
-      <AppText
-        role="heading"
-        variant={isTablet ? 'title' : phoneTitleVariant}
-        maxFontSizeMultiplier={isCompactHeight ? 1 : 1.3}
-        isCentered
-      >
-        {t('connect.title')}
-      </AppText>
+      <BoardTitle text={t('connect.title')} isCentered />
     </NotePanel>
   );
   // The panel that ends the board covers this hint instead of the last row of cards.

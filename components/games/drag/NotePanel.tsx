@@ -9,7 +9,7 @@ import type { RoundAnswer } from '@/lib/games/types';
 import { AnswerNote, type AnswerNoteLayout } from './AnswerNote';
 
 interface NotePanelProps {
-  answer: RoundAnswer | undefined;
+  answer?: RoundAnswer;
   /** Fills the free height of a column beside the board. */
   isExpanded?: boolean;
   /** Shown while there is no `answer`. */
@@ -17,13 +17,13 @@ interface NotePanelProps {
 }
 
 function selectLayout(
-  { isTablet, isCompactHeight }: WindowClass,
+  { isTablet, isLandscape, isCompactHeight }: WindowClass,
   isExpanded: boolean,
 ): AnswerNoteLayout {
-  if (isTablet) {
-    return isExpanded ? 'column' : 'wideRow';
-  }
   if (isExpanded) {
+    return isTablet ? 'column' : 'wideRow';
+  }
+  if (isTablet && !isLandscape) {
     return 'wideRow';
   }
   return isCompactHeight ? 'line' : 'row';
@@ -40,10 +40,10 @@ export function NotePanel({ answer, isExpanded = false, children }: NotePanelPro
 }
 
 const styles = StyleSheet.create({
-  panel: { justifyContent: 'center', padding: SPACING.md },
-  line: { height: 56, paddingVertical: SPACING.sm },
-  row: { height: 112 },
-  wideRow: { height: 140, paddingHorizontal: SPACING.lg },
+  panel: { justifyContent: 'center', paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  line: { height: 56 },
+  row: { height: 104 },
+  wideRow: { height: 128, paddingHorizontal: SPACING.lg },
   column: { paddingHorizontal: SPACING.xxl },
   expanded: { flex: 1 },
 });

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useCorpus } from '@/hooks/useProgress';
+import { useWindowClass } from '@/hooks/useWindowClass';
+import type { EraId } from '@/lib/corpus/types';
+
+interface EraCaptionProps {
+  eraId: EraId;
+}
+
+/** An era's title above its years. */
+export function EraCaption({ eraId }: EraCaptionProps): ReactElement {
+  const language = useLanguage();
+  const { isTablet, isCompactHeight } = useWindowClass();
+  const { title, startYear, endYear } = useCorpus().getEra(eraId);
+  const maxFontScale = isCompactHeight ? 1 : 1.2;
+  return (
+    <>
+      <AppText variant={isTablet ? 'title' : 'subheading'} maxFontSizeMultiplier={maxFontScale}>
+        {title[language]}
+      </AppText>
+      <AppText
+        variant={isTablet ? 'body' : 'caption'}
+        color="textMuted"
+        maxFontSizeMultiplier={maxFontScale}
+      >
+        {`${startYear}–${endYear}`}
+      </AppText>
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { SPACING } from '@/constants/dimensions';
+import type { Size } from '@/hooks/useMeasuredSize';
+import type { WindowClass } from '@/hooks/useWindowClass';
+import { ERA_IDS, type EraId } from '@/lib/corpus/types';
+import { type Frame, getRowFrame } from '@/lib/games/geometry';
+
+export interface TimelineLayout {
+  titleFrame: Frame;
+  /** The resting position of the word card. */
+  slotFrame: Frame;
+  getEraFrame: (eraId: EraId) => Frame;
+}
+
+export const ERA_GAP_DP = SPACING.sm;
+const PORTRAIT_SLOT_HEIGHT_FRACTION = 0.23;
+const LANDSCAPE_SLOT_ASPECT_RATIO = 1.8;
+/** Share of the free height above the title in landscape. The feedback panel needs the rest. */
+const LANDSCAPE_TOP_FRACTION = 0.25;
+
+/** Puts the eras below the word card, or, in landscape, in the half that feedback leaves free. */
+export function createTimelineLayout(
+  { width, height }: Size,
+  { isLandscape, isTablet, isCompactHeight, pageMargin }: WindowClass,
+): TimelineLayout {
+  const phoneTitleHeight = isCompactHeight ? 32 : 40;
+  const titleHeight = isTablet ? 56 : phoneTitleHeight;
+  const columnWidth = isLandscape ? (width - SPACING.xl) / 2 : width;
+  const slotHeight = isLandscape
+    ? Math.min(height - titleHeight, columnWidth / LANDSCAPE_SLOT_ASPECT_RATIO)
+    : Math.round(height * PORTRAIT_SLOT_HEIGHT_FRACTION);
+  const titleTop = isLandscape ? (height - titleHeight - slotHeight) * LANDSCAPE_TOP_FRACTION : 0;
+  const bandTop = isLandscape ? 0 : titleHeight + slotHeight + pageMargin;
+  const bandFrame = {
+    left: width - columnWidth,
+    top: bandTop,
+    width: columnWidth,
+    height: height - bandTop,
+  };
+  return {
+    titleFrame: { left: 0, top: titleTop, width: columnWidth, height: titleHeight },
+    slotFrame: { left: 0, top: titleTop + titleHeight, width: columnWidth, height: slotHeight },
+    getEraFrame: (eraId) =>
+      getRowFrame(bandFrame, ERA_IDS.indexOf(eraId), ERA_IDS.length, ERA_GAP_DP),
+  };
+}

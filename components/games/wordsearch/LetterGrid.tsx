@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { Card } from '@/components/ui/Card';
+import type { GridSelection } from '@/hooks/games/useGridSelection';
+import type { WordSearchBoard } from '@/lib/games/wordsearch/definition';
+
+import { GridHighlights } from './GridHighlights';
+import { LetterCells } from './LetterCells';
+import { GRID_INSET_DP } from './wordsearch-layout';
+
+interface LetterGridProps {
+  board: WordSearchBoard;
+  cellSize: number;
+  selection: GridSelection;
+}
+
+export function LetterGrid({ board, cellSize, selection }: LetterGridProps): ReactElement {
+  const sideLength = cellSize * board.grid.size;
+  return (
+    <Card testID="wordsearch-grid" style={styles.card}>
+      <GestureDetector gesture={selection.gesture}>
+        <View style={{ width: sideLength, height: sideLength }}>
+          <GridHighlights board={board} cellSize={cellSize} selection={selection} />
+          <LetterCells
+            grid={board.grid}
+            cellSize={cellSize}
+            tappedIndex={selection.tappedIndex}
+            onPressCell={selection.tapItem}
+          />
+        </View>
+      </GestureDetector>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { alignSelf: 'center', padding: GRID_INSET_DP - 1 } });
