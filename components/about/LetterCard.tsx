@@ -34,7 +34,7 @@ export function LetterCard({ letter }: LetterCardProps): ReactElement {
           </AppText>
         </BarkPanel>
         <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH_DP * fontScale }]}>
-          <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
+          <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
             {t(`about.letters.${id}.name`)}
           </AppText>
           <AppText variant="captionBold" color="rewardText">

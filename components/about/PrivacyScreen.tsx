@@ -5,15 +5,16 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { ColumnPair } from '@/components/ui/ColumnPair';
+import { ColumnPair, STACKED_WIDTH_DP } from '@/components/ui/ColumnPair';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { StateView } from '@/components/ui/StateView';
 import { SPACING } from '@/constants/dimensions';
+import { useWindowClass } from '@/hooks/useWindowClass';
 
 const TOPICS = [
   { id: 'network', icon: WifiOff },
@@ -25,15 +26,21 @@ const TOPICS = [
 
 export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation();
+  const { isLandscape } = useWindowClass();
   return (
-    <Screen header={<ScreenTitle title={t('about.privacy.title')} hasBackButton />}>
+    <Screen
+      header={<ScreenTitle title={t('about.privacy.title')} hasBackButton />}
+      maxWidth={isLandscape ? undefined : STACKED_WIDTH_DP}
+    >
       <ColumnPair
         first={
-          <StateView
-            pictogram="padlock"
-            title={t('about.privacy.headline')}
-            message={t('about.privacy.summary')}
-          />
+          <View>
+            <StateView
+              pictogram="padlock"
+              title={t('about.privacy.headline')}
+              message={t('about.privacy.summary')}
+            />
+          </View>
         }
         second={
           <Card style={styles.topics}>

@@ -38,7 +38,7 @@ export function SourcesScreen(): ReactElement {
       renderItem={({ item }) => <SourceCard source={item} />}
       ListHeaderComponent={
         <BarkPanel style={styles.item}>
-          <AppText variant="heading" maxFontSizeMultiplier={1.3}>
+          <AppText variant="heading" maxFontSizeMultiplier={1.5}>
             {t('about.sources.workCount', { count: sources.length })}
           </AppText>
           <AppText>{t('about.sources.introduction')}</AppText>

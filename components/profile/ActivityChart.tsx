@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/dimensions';
@@ -13,10 +13,15 @@ import { createActivitySeries, getSeriesStartDate } from '@/lib/profile/activity
 import { ActivityPlot, AXIS_WIDTH_DP } from './ActivityPlot';
 import { ChartCard } from './ChartCard';
 
+const PHONE_PLOT_HEIGHT_DP = 88;
+const TABLET_PLOT_HEIGHT_FRACTION = 0.25;
+
 /** Answers per day over the last 30 days. The screen reader speaks each active day. */
 export function ActivityChart(): ReactElement {
   const { t } = useTranslation();
-  const { isTablet, isLandscape } = useWindowClass();
+  const { isTablet } = useWindowClass();
+  const { height } = useWindowDimensions();
+  const plotHeight = isTablet ? height * TABLET_PLOT_HEIGHT_FRACTION : PHONE_PLOT_HEIGHT_DP;
   const today = useToday();
   const activity = useProgress((progress) => progress.activity);
 
@@ -36,7 +41,7 @@ export function ActivityChart(): ReactElement {
   return (
     <ChartCard title={t('profile.activity.title')} unit={t('profile.activity.unit')}>
       <View accessible role="img" aria-label={dayLabels.join('; ')} aria-hidden={isEmpty}>
-        <ActivityPlot series={series} height={isTablet && !isLandscape ? 220 : 88} />
+        <ActivityPlot series={series} height={plotHeight} />
         <View style={styles.dates}>
           <AppText variant="footnote" color="textMuted">
             {t('profile.activity.date', { date: convertToUtcMidnight(getSeriesStartDate(today)) })}

@@ -19,6 +19,7 @@ export const AXIS_WIDTH_DP = 26;
 const TOP_PADDING_DP = 8;
 const LABEL_BASELINE_OFFSET_DP = 4;
 const MIN_BAR_HEIGHT_DP = 3;
+const BAR_RADIUS_DP = 3;
 const BAR_WIDTH_FRACTION = 0.7;
 
 /** Draws one bar for each day, over two labelled grid lines. */
@@ -58,7 +59,7 @@ export function ActivityPlot({ series, height }: ActivityPlotProps): ReactElemen
               y={height - barHeight}
               width={barWidth}
               height={barHeight}
-              rx={barWidth / 3}
+              rx={BAR_RADIUS_DP}
               fill={answerCount === 0 ? palette.border : activeColor}
             />
           );

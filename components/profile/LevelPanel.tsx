@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { LevelMedal } from '@/components/progress/LevelMedal';
 import { AppText } from '@/components/ui/AppText';
 import { BarkPanel } from '@/components/ui/BarkPanel';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SPACING } from '@/constants/dimensions';
+import { createStyleHook } from '@/hooks/create-style-hook';
 import { useLevelTitle } from '@/hooks/useLevelTitle';
 import { useProgress } from '@/hooks/useProgress';
 import { useWindowClass } from '@/hooks/useWindowClass';
@@ -14,6 +15,7 @@ import { getLevelProgress } from '@/lib/progress/xp';
 
 export function LevelPanel(): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { isTablet } = useWindowClass();
   const xp = useProgress(({ profile }) => profile.xp);
   const { level, nextLevelXp, fraction } = getLevelProgress(xp);
@@ -32,11 +34,11 @@ export function LevelPanel(): ReactElement {
           >
             {title}
           </AppText>
-          <AppText variant="bodyBold" color="rewardText">
+          <AppText variant="bodyBold" color="rewardText" maxFontSizeMultiplier={1.5}>
             {t('profile.totalXp', { xp })}
           </AppText>
         </View>
-        <ProgressBar fraction={fraction} label={t('common.levelProgress')} />
+        <ProgressBar fraction={fraction} label={t('common.levelProgress')} style={styles.track} />
         <AppText variant="caption" color="textMuted">
           {t('profile.remainingXp', { xp: nextLevelXp - xp, level: level + 1 })}
         </AppText>
@@ -45,7 +47,7 @@ export function LevelPanel(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook((palette) => ({
   panel: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -62,4 +64,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-});
+  track: { backgroundColor: palette.panelBorder },
+}));

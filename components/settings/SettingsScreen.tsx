@@ -6,7 +6,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ColumnPair } from '@/components/ui/ColumnPair';
+import { ColumnPair, STACKED_WIDTH_DP } from '@/components/ui/ColumnPair';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -14,6 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useSetting } from '@/hooks/useSetting';
+import { useWindowClass } from '@/hooks/useWindowClass';
 
 import { LanguageRow } from './LanguageRow';
 import { ResetRow } from './ResetRow';
@@ -53,8 +54,12 @@ function SettingSwitches(): ReactElement {
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
+  const { isLandscape } = useWindowClass();
   return (
-    <Screen header={<ScreenTitle title={t('settings.title')} hasBackButton />}>
+    <Screen
+      header={<ScreenTitle title={t('settings.title')} hasBackButton />}
+      maxWidth={isLandscape ? undefined : STACKED_WIDTH_DP}
+    >
       <ColumnPair
         first={
           <RowGroup>

@@ -67,7 +67,8 @@ const useStyles = createStyleHook((palette) => ({
   options: { flexDirection: 'row', gap: SPACING.md },
   option: { flex: 1, gap: SPACING.xs },
   frame: {
-    height: 64,
+    width: '100%',
+    aspectRatio: 1.5,
     flexDirection: 'row',
     borderRadius: RADIUS.button,
     borderWidth: 2,

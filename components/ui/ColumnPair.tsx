@@ -10,6 +10,9 @@ interface ColumnPairProps {
 
 const MIN_COLUMN_WIDTH_DP = 300;
 
+/** In a parent of at most this width, the columns always stack. */
+export const STACKED_WIDTH_DP = 2 * MIN_COLUMN_WIDTH_DP;
+
 /** Two columns of equal width. They stack when the parent is too narrow for the text size. */
 export function ColumnPair({ first, second }: ColumnPairProps): ReactElement {
   const { fontScale } = useWindowDimensions();

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { usePalette } from '@/hooks/useAppearance';
 
@@ -13,14 +14,20 @@ const TONES = {
   neutral: { foreground: 'textMuted', container: 'background' },
 } as const;
 
+const MAX_FONT_SCALE = 1.5;
+
 export interface IconDiscProps {
   icon: LucideIcon;
   tone: keyof typeof TONES;
 }
 
-/** An interface icon on a tinted disc, for the leading edge of a row. */
-export function IconDisc({ icon: Icon, tone }: IconDiscProps): ReactElement {
+/** A decorative icon that leads a row. It is omitted when large text needs the row's width. */
+export function IconDisc({ icon: Icon, tone }: IconDiscProps): ReactElement | null {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  if (fontScale > MAX_FONT_SCALE) {
+    return null;
+  }
   const { foreground, container } = TONES[tone];
   return (
     <Disc size={40} color={palette[container]}>

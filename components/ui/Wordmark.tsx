@@ -11,6 +11,9 @@ interface WordmarkProps {
   fontSize: number;
 }
 
+/** The descender of «р» extends below a line box of less than 1.54 em. */
+const LINE_HEIGHT_EM = 1.55;
+
 /** The app's logotype, which is Cyrillic in every language. */
 export function Wordmark({ fontSize }: WordmarkProps): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +23,11 @@ export function Wordmark({ fontSize }: WordmarkProps): ReactElement {
       role="heading"
       aria-label={t('common.appName')}
       allowFontScaling={false}
-      style={{ fontFamily: FONT_FAMILIES.ornamental, fontSize, lineHeight: fontSize * 1.4 }}
+      style={{
+        fontFamily: FONT_FAMILIES.ornamental,
+        fontSize,
+        lineHeight: fontSize * LINE_HEIGHT_EM,
+      }}
     >
       <Text style={{ color: palette.error }}>Б</Text>ереста
     </AppText>

@@ -28,7 +28,7 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps): Re
   // The keyboard shrinks the dialog. Its field and buttons come last and must stay visible.
   function scrollToEndOnShrink({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (layout.height < previousHeightRef.current) {
-      scrollViewRef.current?.scrollToEnd();
+      scrollViewRef.current?.scrollToEnd({ animated: false });
     }
     previousHeightRef.current = layout.height;
   }
