@@ -38,7 +38,7 @@ export function Reticle({ cards, pose, lockedWordId }: ReticleProps): ReactEleme
   const corpus = useCorpus();
   const playFeedback = useFeedback();
   const { isMotionReduced } = useAppearance();
-  const { reticleRadius, cardScale } = useSceneGeometry();
+  const { focalLength, reticleRadius, cardScale } = useSceneGeometry();
   const collectLockedCard = useHunt((state) => state.collectLockedCard);
   const isLocked = lockedWordId !== null;
   // A locked card's centre can be on the ring, so the target extends half a card beyond it.
