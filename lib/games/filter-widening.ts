@@ -13,8 +13,19 @@ export interface FilterWidening {
   wordCount: number;
 }
 
+/** Between two widenings of equal size, the one that removes the earlier key is preferred. */
+const FILTER_KEYS: readonly FilterKey[] = [
+  'chapterId',
+  'difficulty',
+  'isMistakesOnly',
+  'isFavouritesOnly',
+  'isCollectedOnly',
+  'eraId',
+  'wordSetId',
+];
+
 export function getActiveFilterKeys(filter: WordFilter): FilterKey[] {
-  return (Object.keys(filter) as FilterKey[]).filter((key) => filter[key]);
+  return FILTER_KEYS.filter((key) => filter[key]);
 }
 
 function listSubsets(keys: readonly FilterKey[]): FilterKey[][] {
