@@ -22,12 +22,8 @@ import { useWindowClass } from '@/hooks/useWindowClass';
 import type { Word } from '@/lib/corpus/types';
 import type { CardStatus, PairsCard } from '@/lib/games/pairs';
 
-import {
-  CARD_BORDER_DP,
-  fitMeaningFontSize,
-  getCardPadding,
-  MEANING_LINE_HEIGHT_EM,
-} from './pairs-layout';
+import { fitMeaningFontSize, MEANING_LINE_HEIGHT_EM } from './meaning-metrics';
+import { CARD_BORDER_DP, getCardPadding, getTextBoxSize } from './pairs-layout';
 
 export interface CardFaceProps {
   card: PairsCard;
@@ -81,7 +77,8 @@ function MeaningContent({ word, status, size }: ContentProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const { isTablet } = useWindowClass();
   const meaning = word.meaning[useLanguage()];
-  const fontSize = Math.min((isTablet ? 21 : 15) * fontScale, fitMeaningFontSize(meaning, size));
+  const maxFontSize = (isTablet ? 21 : 15) * fontScale;
+  const fontSize = fitMeaningFontSize(meaning, getTextBoxSize(size), maxFontSize);
   return (
     <AppText
       color={STATUS_TEXT_COLORS[status]}

@@ -3,20 +3,18 @@ import type { Size } from '@/hooks/useMeasuredSize';
 import type { Language, Word } from '@/lib/corpus/types';
 import { estimateWordWidthEm } from '@/lib/text/text-width';
 
+import { estimateMinWidthEm } from './meaning-metrics';
+
 interface PairsLayout {
   cardSize: Size;
   gap: number;
 }
 
 export const CARD_BORDER_DP = 1;
-export const MEANING_LINE_HEIGHT_EM = 1.25;
 
 const MIN_FONT_SIZE = 12;
-const SANS_LETTER_WIDTH_EM = 0.58;
 const GAP_TO_AREA_SIDE = 0.022;
 const PADDING_TO_CARD_WIDTH = 0.05;
-/** The fraction of its box that wrapped text can be relied on to fill. */
-const TEXT_FILL_FRACTION = 0.7;
 
 export function getCardPadding(cardWidth: number): number {
   return Math.floor(cardWidth * PADDING_TO_CARD_WIDTH);
@@ -26,9 +24,8 @@ function getTextWidth(cardWidth: number): number {
   return cardWidth - 2 * (getCardPadding(cardWidth) + CARD_BORDER_DP);
 }
 
-/** Returns the width, in em, of the longest part of `meaning` that cannot wrap. */
-function estimateMeaningWidthEm(meaning: string): number {
-  return Math.max(...meaning.split(' ').map((token) => token.length)) * SANS_LETTER_WIDTH_EM;
+export function getTextBoxSize({ width, height }: Size): Size {
+  return { width: getTextWidth(width), height: height - CARD_BORDER_DP - EDGE_HEIGHT_DP };
 }
 
 /**
@@ -40,7 +37,7 @@ export function chooseColumnCount(window: Size, words: Word[], language: Languag
   const textWidth = getTextWidth((portraitWidth - 2 * SPACING.sm) / 3);
   const widthsEm = words.flatMap((word) => [
     estimateWordWidthEm(word.headword),
-    estimateMeaningWidthEm(word.meaning[language]),
+    estimateMinWidthEm(word.meaning[language]),
   ]);
   return Math.max(...widthsEm) * MIN_FONT_SIZE <= textWidth ? 3 : 2;
 }
@@ -57,14 +54,4 @@ export function computePairsLayout(
     height: (area.height + gap) / rowCount - gap,
   };
   return { cardSize, gap };
-}
-
-/** Returns the largest font size at which `meaning` fits on a card without breaking a word. */
-export function fitMeaningFontSize(meaning: string, cardSize: Size): number {
-  const width = getTextWidth(cardSize.width);
-  const height = cardSize.height - CARD_BORDER_DP - EDGE_HEIGHT_DP;
-  const textAreaEm = meaning.length * SANS_LETTER_WIDTH_EM * MEANING_LINE_HEIGHT_EM;
-  const widthLimit = width / estimateMeaningWidthEm(meaning);
-  const areaLimit = Math.sqrt((width * height * TEXT_FILL_FRACTION) / textAreaEm);
-  return Math.floor(Math.min(widthLimit, areaLimit));
 }
