@@ -26,7 +26,11 @@ export function ActionPanel({ pictogram, title, message, action }: ActionPanelPr
   const { width, fontScale } = useWindowDimensions();
   const isInline = width / fontScale >= MIN_INLINE_WINDOW_WIDTH_DP;
   const button = action && (
-    <Button {...action} isCompact={!isTablet} style={isTablet && styles.tabletButton} />
+    <Button
+      {...action}
+      isCompact={!isTablet}
+      style={isTablet ? styles.tabletButton : styles.phoneButton}
+    />
   );
   return (
     <BarkPanel style={[styles.panel, !isTablet && styles.phonePanel]}>
@@ -56,5 +60,6 @@ const styles = StyleSheet.create({
   },
   phoneRow: { gap: 10 },
   texts: { flex: 1 },
+  phoneButton: { minWidth: 76 },
   tabletButton: { paddingHorizontal: SPACING.xxl },
 });
