@@ -14,7 +14,3 @@ export function showChapter(chapterId: string): void {
 export function replaceChapter(chapterId: string): void {
   router.dismissTo(`/chapter/${chapterId}`);
 }
-
-export function returnToEraMap(): void {
-  router.dismissTo('/');
-}

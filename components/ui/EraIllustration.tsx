@@ -15,6 +15,8 @@ interface EraIllustrationProps {
   style: StyleProp<ViewStyle>;
 }
 
+export const ILLUSTRATION_ASPECT_RATIO = 9 / 4;
+
 const ILLUSTRATIONS: Record<EraId, number> = {
   'early-rus': earlyRus,
   'kievan-rus': kievanRus,

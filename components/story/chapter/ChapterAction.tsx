@@ -5,13 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { GAME_ICONS } from '@/components/games/game-icons';
 import { openGame } from '@/components/navigation/routes';
-import { replaceChapter, returnToEraMap } from '@/components/story/story-routes';
+import { replaceChapter } from '@/components/story/story-routes';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/dimensions';
 import { useChapterStatus } from '@/hooks/story/useChapterStatus';
 import { useQuestSteps } from '@/hooks/story/useQuestSteps';
+import { useReturnToEraMap } from '@/hooks/story/useReturnToEraMap';
 import { useUnlockHint } from '@/hooks/story/useUnlockHint';
 import { usePalette } from '@/hooks/useAppearance';
 import { useCorpus } from '@/hooks/useProgress';
@@ -44,6 +45,7 @@ function DictionaryModeNotice({ chapter }: ChapterActionProps): ReactElement {
 /** The chapter's main button: its current quest or, once it is done, the next chapter. */
 export function ChapterAction({ chapter }: ChapterActionProps): ReactElement {
   const { t } = useTranslation();
+  const returnToEraMap = useReturnToEraMap();
   const status = useChapterStatus(chapter.id);
   const { steps, currentQuest } = useQuestSteps(chapter);
   const nextChapter = findNextChapter(useCorpus(), chapter);

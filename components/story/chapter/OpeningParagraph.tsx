@@ -21,7 +21,7 @@ export function OpeningParagraph({ segments, onWordPress }: LinkedTextProps): Re
   return (
     <View style={paragraphStyle}>
       <View aria-hidden pointerEvents="none" onLayout={handleCapitalLayout} style={styles.capital}>
-        <AppText color="error" allowFontScaling={false} style={capitalStyle}>
+        <AppText testID="drop-capital" color="error" allowFontScaling={false} style={capitalStyle}>
           {initial}
         </AppText>
       </View>

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 
 import { SummaryScreen } from '@/components/progress/SummaryScreen';
 import { EraHeading } from '@/components/story/EraHeading';
+import { EraLandmark } from '@/components/story/EraLandmark';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { EraIllustration } from '@/components/ui/EraIllustration';
+import { EraIllustration, ILLUSTRATION_ASPECT_RATIO } from '@/components/ui/EraIllustration';
 import { Entrance } from '@/components/ui/motion/Entrance';
 import { Pictogram } from '@/components/ui/Pictogram';
 import { RADIUS, SPACING } from '@/constants/dimensions';
@@ -39,7 +40,7 @@ function EraMedallion({ era }: { era: Era }): ReactElement {
     <Entrance effect="zoom" style={styles.artwork}>
       <View>
         <Pictogram name="laurels" size={isTablet ? 280 : phoneSize} color={palette.reward} />
-        <EraIllustration eraId={era.id} style={styles.medallion} />
+        <EraLandmark eraId={era.id} style={styles.medallion} />
       </View>
       <AppText variant="overline" color="textMuted" isCentered>
         {era.title[language]}
@@ -92,6 +93,6 @@ const useStyles = createStyleHook((palette) => ({
     backgroundColor: palette.background,
   },
   card: { padding: 0, borderWidth: 2, borderColor: palette.reward },
-  illustration: { width: '100%', aspectRatio: 9 / 4 },
+  illustration: { width: '100%', aspectRatio: ILLUSTRATION_ASPECT_RATIO },
   texts: { padding: SPACING.lg },
 }));

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { replaceChapter, returnToEraMap } from '@/components/story/story-routes';
+import { replaceChapter } from '@/components/story/story-routes';
 import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/dimensions';
+import { useReturnToEraMap } from '@/hooks/story/useReturnToEraMap';
 
 interface NextChapterButtonsProps {
   nextChapterId: string;
@@ -13,6 +14,7 @@ interface NextChapterButtonsProps {
 /** Unlike in `ButtonRow`, the widths follow the labels, which keeps the longer one on one line. */
 export function NextChapterButtons({ nextChapterId }: NextChapterButtonsProps): ReactElement {
   const { t } = useTranslation();
+  const returnToEraMap = useReturnToEraMap();
   return (
     <View style={styles.row}>
       <Button

@@ -49,12 +49,12 @@ function RevealedWord({ word, delayMs }: { word: Word; delayMs: number }): React
       aria-label={`${word.headword}, ${word.meaning[language]}`}
       pressedScale={0.92}
       onPress={() => openWord(word.id)}
-      style={[styles.word, isTablet && styles.tabletWord]}
+      style={styles.word}
     >
       <View>
         <ArchedIcon
           icon={word.icon}
-          colors={{ container: palette.background, foreground: palette.border }}
+          colors={{ container: palette.background, foreground: palette.panelBorder }}
         />
         <Entrance
           testID="word-reveal"
@@ -107,7 +107,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   word: { minWidth: '23%', alignItems: 'center', gap: 2, paddingHorizontal: SPACING.xs },
-  tabletWord: { minWidth: '18.5%' },
   arch: {
     alignItems: 'center',
     justifyContent: 'center',

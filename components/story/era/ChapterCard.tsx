@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { LockedSheet } from '@/components/story/LockedSheet';
 import { StatusIcon } from '@/components/story/StatusIcon';
@@ -19,6 +19,7 @@ import { useWordCountText } from '@/hooks/story/useWordCountText';
 import { usePalette } from '@/hooks/useAppearance';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useCorpus } from '@/hooks/useProgress';
+import { useWindowClass } from '@/hooks/useWindowClass';
 import type { Chapter } from '@/lib/corpus/types';
 
 interface ChapterCardProps {
@@ -26,18 +27,24 @@ interface ChapterCardProps {
 }
 
 const EMBLEM_SIZE_DP = 54;
+/** Below this window width divided by the font scale, the title needs the emblem's room. */
+const MIN_EMBLEM_WINDOW_WIDTH_DP = 240;
 
 /** A row of the chapter list. It opens the chapter or, if locked, says what unlocks it. */
 export function ChapterCard({ chapter }: ChapterCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
+  const language = useLanguage();
+  const { isTablet } = useWindowClass();
+  const { width, fontScale } = useWindowDimensions();
+  const hasEmblem = width / fontScale >= MIN_EMBLEM_WINDOW_WIDTH_DP;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const status = useChapterStatus(chapter.id);
   const isReadable = useIsReadable(status);
   const { steps, currentQuest } = useQuestSteps(chapter);
 
-  const title = chapter.title[useLanguage()];
+  const title = chapter.title[language];
   const numberText = t('story.chapterNumber', { order: chapter.order });
   const statusText = t(`story.statuses.${status}`);
   const details = [useWordCountText(useCorpus().getChapterWords(chapter.id))];
@@ -46,29 +53,32 @@ export function ChapterCard({ chapter }: ChapterCardProps): ReactElement {
     details.push(t('story.chapter.questNumber', position).toLowerCase());
   }
 
+  const emblem = isReadable ? (
+    <EraEmblem entry={chapter} size={EMBLEM_SIZE_DP} />
+  ) : (
+    <Disc size={EMBLEM_SIZE_DP} color={palette.background}>
+      <Pictogram name={chapter.icon} size={34} color={palette.textMuted} />
+    </Disc>
+  );
+
   return (
     <>
       <TouchableCard
         aria-label={[numberText, title, statusText, ...details].join(', ')}
         onPress={() => (isReadable ? showChapter(chapter.id) : setIsSheetOpen(true))}
-        style={[styles.card, currentQuest && styles.currentCard]}
+        style={[styles.card, isTablet && styles.tabletCard, currentQuest && styles.currentCard]}
       >
-        {isReadable ? (
-          <EraEmblem entry={chapter} size={EMBLEM_SIZE_DP} />
-        ) : (
-          <Disc size={EMBLEM_SIZE_DP} color={palette.background}>
-            <Pictogram name={chapter.icon} size={34} color={palette.textMuted} />
-          </Disc>
-        )}
+        {hasEmblem && emblem}
         <View style={styles.texts}>
           <AppText variant="overline" color="textMuted">{`${numberText} · ${statusText}`}</AppText>
-          <AppText
-            variant="subheading"
-            color={isReadable ? 'text' : 'textMuted'}
-            maxFontSizeMultiplier={1.6}
-          >
+          <AppText variant="subheading" color={isReadable ? 'text' : 'textMuted'}>
             {title}
           </AppText>
+          {isTablet && (
+            <AppText variant="caption" color="textMuted">
+              {chapter.subtitle[language]}
+            </AppText>
+          )}
           <AppText variant="caption" color="textMuted">
             {details.join(' · ')}
           </AppText>
@@ -88,6 +98,7 @@ const useStyles = createStyleHook((palette) => ({
     gap: SPACING.md,
     padding: SPACING.md,
   },
+  tabletCard: { minHeight: 112 },
   currentCard: { padding: SPACING.md - 1, borderWidth: 2, borderColor: palette.reward },
   texts: { flex: 1 },
 }));

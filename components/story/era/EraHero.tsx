@@ -4,7 +4,9 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { EraIllustration } from '@/components/ui/EraIllustration';
 import { RADIUS } from '@/constants/dimensions';
+import type { ThemeName } from '@/constants/palette';
 import { createStyleHook } from '@/hooks/create-style-hook';
+import { useAppearance } from '@/hooks/useAppearance';
 import type { EraId } from '@/lib/corpus/types';
 
 interface EraHeroProps {
@@ -14,13 +16,13 @@ interface EraHeroProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** The colour at the top edge of each illustration. */
-const SKY_COLORS: Record<EraId, string> = {
-  'early-rus': '#CFE6DC',
-  'kievan-rus': '#F7D896',
-  'muscovite-rus': '#F5C3AE',
-  imperial: '#BBD4F0',
-  'twentieth-century': '#DDD2EA',
+/** The colour at the top edge of each illustration, which the dark theme dims. */
+const SKY_COLORS: Record<EraId, Record<ThemeName, string>> = {
+  'early-rus': { light: '#CFE6DC', dark: '#B3C6BD' },
+  'kievan-rus': { light: '#F7D896', dark: '#D5BB82' },
+  'muscovite-rus': { light: '#F5C3AE', dark: '#D4A996' },
+  imperial: { light: '#BBD4F0', dark: '#A2B7CE' },
+  'twentieth-century': { light: '#DDD2EA', dark: '#BFB6C9' },
 };
 
 const BLEND_HEIGHT_DP = 14;
@@ -28,7 +30,7 @@ const BLEND_HEIGHT_DP = 14;
 /** An era's illustration at the top of the screen, ending in the page's rounded edge. */
 export function EraHero({ eraId, skyHeight, style }: EraHeroProps): ReactElement {
   const styles = useStyles();
-  const skyColor = SKY_COLORS[eraId];
+  const skyColor = SKY_COLORS[eraId][useAppearance().themeName];
   return (
     <View aria-hidden style={[{ paddingTop: skyHeight, backgroundColor: skyColor }, style]}>
       <EraIllustration eraId={eraId} style={[styles.illustration, { top: skyHeight }]} />
@@ -47,7 +49,13 @@ export function EraHero({ eraId, skyHeight, style }: EraHeroProps): ReactElement
 }
 
 const useStyles = createStyleHook((palette) => ({
-  illustration: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  illustration: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: palette.background,
+  },
   blend: { zIndex: 1 },
   pageEdge: {
     position: 'absolute',

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { EraLandmark } from '@/components/story/EraLandmark';
 import { BackButton } from '@/components/ui/BackButton';
 import { Card } from '@/components/ui/Card';
-import { EraIllustration } from '@/components/ui/EraIllustration';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/dimensions';
 import { useScrollIntoView } from '@/hooks/story/useScrollIntoView';
@@ -22,9 +22,9 @@ export function LandscapeEraView({ era }: LandscapeEraViewProps): ReactElement {
   const [scrollRef, handleTargetLayout] = useScrollIntoView(height * 0.6);
   return (
     <Screen isScrollable={false} contentStyle={styles.columns}>
-      <ScrollView style={styles.column}>
+      <ScrollView style={styles.column} contentContainerStyle={styles.cardColumn}>
         <Card style={styles.card}>
-          <EraIllustration eraId={era.id} style={{ height: height * 0.46 }} />
+          <EraLandmark eraId={era.id} style={styles.picture} />
           <View style={styles.backButton}>
             <BackButton hasSurface />
           </View>
@@ -43,7 +43,9 @@ export function LandscapeEraView({ era }: LandscapeEraViewProps): ReactElement {
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: SPACING.lg, paddingTop: SPACING.sm },
   column: { flex: 1 },
-  card: { padding: 0 },
+  cardColumn: { flexGrow: 1 },
+  card: { flexGrow: 1, padding: 0 },
+  picture: { flexGrow: 1, minHeight: 140 },
   backButton: { position: 'absolute', top: SPACING.md, left: SPACING.md },
   overview: { padding: SPACING.lg },
   list: { gap: SPACING.md },

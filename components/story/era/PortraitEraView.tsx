@@ -5,6 +5,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from '@/components/ui/BackButton';
+import { ILLUSTRATION_ASPECT_RATIO } from '@/components/ui/EraIllustration';
 import { Entrance } from '@/components/ui/motion/Entrance';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { MIN_TOUCH_TARGET_DP, RADIUS, SPACING } from '@/constants/dimensions';
@@ -22,7 +23,6 @@ interface PortraitEraViewProps {
   era: Era;
 }
 
-const ILLUSTRATION_ASPECT_RATIO = 9 / 4;
 /** Room for the current chapter's card and the tab bar below it. */
 const BOTTOM_CLEARANCE_DP = 240;
 

@@ -10,7 +10,7 @@ import { showChapter, showEra } from '@/components/story/story-routes';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { EraIllustration } from '@/components/ui/EraIllustration';
+import { EraIllustration, ILLUSTRATION_ASPECT_RATIO } from '@/components/ui/EraIllustration';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
@@ -77,7 +77,7 @@ const useStyles = createStyleHook((palette) => ({
   card: { flexGrow: 1, padding: 0, borderWidth: 2, borderColor: palette.reward },
   row: { flexDirection: 'row' },
   column: { width: '50%' },
-  picture: { width: '100%', aspectRatio: 9 / 4 },
+  picture: { width: '100%', aspectRatio: ILLUSTRATION_ASPECT_RATIO },
   growingPicture: { flexGrow: 1, minHeight: 240 },
   badge: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
   body: { gap: SPACING.sm, padding: 14 },

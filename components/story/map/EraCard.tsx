@@ -6,7 +6,7 @@ import { StatusIcon } from '@/components/story/StatusIcon';
 import { showEra } from '@/components/story/story-routes';
 import { AppText } from '@/components/ui/AppText';
 import { TouchableCard } from '@/components/ui/Card';
-import { EraIllustration } from '@/components/ui/EraIllustration';
+import { EraIllustration, ILLUSTRATION_ASPECT_RATIO } from '@/components/ui/EraIllustration';
 import { SPACING } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
 import { useEraLabel } from '@/hooks/story/useEraLabel';
@@ -67,7 +67,7 @@ const useStyles = createStyleHook((palette) => ({
   row: { flexDirection: 'row' },
   fill: { flex: 1 },
   thumbnail: { width: '33%' },
-  banner: { width: '100%', aspectRatio: 9 / 4 },
+  banner: { width: '100%', aspectRatio: ILLUSTRATION_ASPECT_RATIO },
   faded: { opacity: 0.6 },
   body: {
     minHeight: 80,

@@ -3,24 +3,31 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Wreath } from '@/components/progress/Wreath';
+import { EraArches } from '@/components/story/EraArches';
 import { AppText } from '@/components/ui/AppText';
 import { BarkPanel } from '@/components/ui/BarkPanel';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { SPACING } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
 import { useCorpus } from '@/hooks/useProgress';
+import { useWindowClass } from '@/hooks/useWindowClass';
 
 /** The end of the era path, shown once every chapter is done. */
 export function FinishedStoryCard(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isTablet } = useWindowClass();
   const wordCount = useCorpus().words.length;
   return (
     <BarkPanel style={styles.panel}>
-      <Wreath
-        value={String(wordCount)}
-        caption={t('story.completion.words', { count: wordCount })}
-      />
+      {isTablet ? (
+        <EraArches />
+      ) : (
+        <Wreath
+          value={String(wordCount)}
+          caption={t('story.completion.words', { count: wordCount })}
+        />
+      )}
       <AppText role="heading" variant="heading" isCentered>
         {t('story.completion.storyTitle')}
       </AppText>

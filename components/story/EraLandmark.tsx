@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { EraIllustration, ILLUSTRATION_ASPECT_RATIO } from '@/components/ui/EraIllustration';
+import { type Size, useMeasuredSize } from '@/hooks/useMeasuredSize';
+import type { EraId } from '@/lib/corpus/types';
+
+interface EraLandmarkProps {
+  eraId: EraId;
+  /** Sets the frame, which the picture covers. */
+  style: StyleProp<ViewStyle>;
+}
+
+/** Horizontal position of each illustration's main subject, as a fraction of its width. */
+const FOCUS_FRACTIONS: Record<EraId, number> = {
+  'early-rus': 0.33,
+  'kievan-rus': 0.5,
+  'muscovite-rus': 0.285,
+  imperial: 0.325,
+  'twentieth-century': 0.25,
+};
+
+function getPictureBounds(frame: Size, focusFraction: number): ViewStyle {
+  const width = Math.max(frame.width, frame.height * ILLUSTRATION_ASPECT_RATIO);
+  const centeredLeft = frame.width / 2 - width * focusFraction;
+  return { width, left: Math.min(0, Math.max(centeredLeft, frame.width - width)) };
+}
+
+/** An era's illustration, cropped around its main subject to fit a narrow frame. */
+export function EraLandmark({ eraId, style }: EraLandmarkProps): ReactElement {
+  const [size, handleLayout] = useMeasuredSize();
+  return (
+    <View onLayout={handleLayout} style={[styles.frame, style]}>
+      {size && (
+        <EraIllustration
+          eraId={eraId}
+          style={[styles.picture, getPictureBounds(size, FOCUS_FRACTIONS[eraId])]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  picture: { position: 'absolute', top: 0, bottom: 0 },
+});
