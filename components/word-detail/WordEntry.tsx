@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Section } from '@/components/story/Section';
 import { AppText } from '@/components/ui/AppText';
 import { AddToWordSetButton } from '@/components/word-sets/AddToWordSetButton';
 import { SPACING } from '@/constants/dimensions';
@@ -9,7 +10,6 @@ import { useLanguage } from '@/hooks/useLanguage';
 import type { Word } from '@/lib/corpus/types';
 
 import { CitationPanel } from './CitationPanel';
-import { DetailSection } from './DetailSection';
 import { EraFactCard } from './EraFactCard';
 import { FactsCard } from './FactsCard';
 import { LearningCard } from './LearningCard';
@@ -30,28 +30,28 @@ export function WordEntry({ word, hasTwoColumns, onEditNote }: WordEntryProps): 
     <View style={[styles.stack, hasTwoColumns && styles.columns]}>
       <View style={[styles.stack, hasTwoColumns && styles.articleColumn]}>
         <AppText variant="reading">{word.description[language]}</AppText>
-        <DetailSection title={t('word.sections.examples')}>
+        <Section title={t('word.sections.examples')}>
           {word.examples.map((example) => (
             <CitationPanel key={example.text} example={example} />
           ))}
-        </DetailSection>
-        <DetailSection title={t('word.sections.origin')}>
+        </Section>
+        <Section title={t('word.sections.origin')}>
           <AppText variant="reading">{word.origin[language]}</AppText>
-        </DetailSection>
-        <DetailSection title={t('word.sections.context')}>
+        </Section>
+        <Section title={t('word.sections.context')}>
           <AppText variant="reading">{word.context[language]}</AppText>
-        </DetailSection>
+        </Section>
       </View>
       <View style={[styles.stack, hasTwoColumns && styles.cardColumn]}>
-        <DetailSection title={t('word.sections.facts')}>
+        <Section title={t('word.sections.facts')}>
           <FactsCard word={word} />
           <EraFactCard word={word} />
-        </DetailSection>
-        <DetailSection title={t('word.sections.progress')}>
+        </Section>
+        <Section title={t('word.sections.progress')}>
           <LearningCard wordId={word.id} />
           <NoteCard wordId={word.id} onEdit={onEditNote} />
           <AddToWordSetButton wordId={word.id} />
-        </DetailSection>
+        </Section>
         <AppText variant="footnote" color="textMuted">
           {t('word.provenance')}
         </AppText>
@@ -61,7 +61,7 @@ export function WordEntry({ word, hasTwoColumns, onEditNote }: WordEntryProps): 
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: 20 },
+  stack: { gap: SPACING.lg },
   columns: { flexDirection: 'row', gap: SPACING.xxl },
   articleColumn: { flex: 4 },
   cardColumn: { flex: 3 },

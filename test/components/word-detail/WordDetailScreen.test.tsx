@@ -6,7 +6,6 @@ import { addDays } from '@/lib/local-date';
 import type { WordProgress } from '@/lib/progress/types';
 import { createWordProgress } from '@/lib/progress/word-rules';
 import { addStressMark } from '@/lib/text/stress';
-import { pressButton } from '@/test/support/interactions';
 import { createTestServices, renderApp } from '@/test/support/render-app';
 import { TODAY } from '@/test/support/selection-context';
 import { corpus } from '@/test/support/shipped-corpus';
