@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import type { Point } from '@/lib/games/geometry';
 import type { WordSearchAction } from '@/lib/games/wordsearch/definition';
 import { getCellsBetween } from '@/lib/games/wordsearch/grid';
-import { findCellIndex, snapSelectionEnd } from '@/lib/games/wordsearch/selection';
+import { findCellIndex, getSelectionEndIndex } from '@/lib/games/wordsearch/selection';
 
 import { type DragOrTaps, useDragOrTaps } from './useDragOrTaps';
 
@@ -23,10 +23,9 @@ export function useGridSelection(
     return findCellIndex(gridSize, { x: x / cellSize, y: y / cellSize });
   }
 
-  function findTarget({ x, y }: Point, sourceIndex: number): number | null {
+  function findTarget({ x, y }: Point, sourceIndex: number): number {
     'worklet';
-    const end = snapSelectionEnd(gridSize, sourceIndex, { x: x / cellSize, y: y / cellSize });
-    return findCellIndex(gridSize, end);
+    return getSelectionEndIndex(gridSize, sourceIndex, { x: x / cellSize, y: y / cellSize });
   }
 
   // Stable callbacks keep the memoised cells from rendering when the dragged line changes.

@@ -2,6 +2,13 @@
 
 import type { Point } from '@/lib/games/geometry';
 
+interface Projection {
+  stepX: number;
+  stepY: number;
+  /** Fractional while the finger is between two cell centres. */
+  stepCount: number;
+}
+
 const DIRECTION_STEP_RAD = Math.PI / 4;
 
 export function getCellCenter(gridSize: number, cellIndex: number): Point {
@@ -24,7 +31,7 @@ function countStepsToEdge(gridSize: number, centerCoordinate: number, step: numb
 }
 
 /** Projects `point` onto the nearest of the eight rays from cell `startIndex`, within the grid. */
-export function snapSelectionEnd(gridSize: number, startIndex: number, point: Point): Point {
+function projectOntoRay(gridSize: number, startIndex: number, point: Point): Projection {
   'worklet';
   const start = getCellCenter(gridSize, startIndex);
   const offsetX = point.x - start.x;
@@ -37,5 +44,20 @@ export function snapSelectionEnd(gridSize: number, startIndex: number, point: Po
     countStepsToEdge(gridSize, start.x, stepX),
     countStepsToEdge(gridSize, start.y, stepY),
   );
+  return { stepX, stepY, stepCount };
+}
+
+/** Returns the point to which the selection is drawn while the finger is at `point`. */
+export function snapSelectionEnd(gridSize: number, startIndex: number, point: Point): Point {
+  'worklet';
+  const start = getCellCenter(gridSize, startIndex);
+  const { stepX, stepY, stepCount } = projectOntoRay(gridSize, startIndex, point);
   return { x: start.x + stepX * stepCount, y: start.y + stepY * stepCount };
+}
+
+/** Returns the last selected cell while the finger is at `point`. */
+export function getSelectionEndIndex(gridSize: number, startIndex: number, point: Point): number {
+  'worklet';
+  const { stepX, stepY, stepCount } = projectOntoRay(gridSize, startIndex, point);
+  return startIndex + Math.round(stepCount) * (stepY * gridSize + stepX);
 }
