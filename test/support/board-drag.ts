@@ -3,14 +3,23 @@ import { StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import type { GameType } from '@/lib/corpus/types';
 import { getFrameCenter, type Point } from '@/lib/games/geometry';
 
+import { getHubGameUrl } from './game-url';
 import { fireLayout, waitUntilSettled } from './interactions';
+import { createTestServices, renderApp } from './render-app';
 
 /** A drag board draws its items only after it has been measured. */
 export async function measureDragArea(size = { width: 358, height: 640 }) {
   fireLayout(screen.getByTestId('drag-area'), size);
   await waitUntilSettled();
+}
+
+/** Opens a drag game from the hub, on a phone unless `window` and `areaSize` are given. */
+export async function startDragGame(gameType: GameType, { window, areaSize } = {}) {
+  await renderApp(await createTestServices(), { url: getHubGameUrl(gameType), window });
+  await measureDragArea(areaSize);
 }
 
 /** Returns the centre, in board coordinates, of the positioned item that contains `element`. */

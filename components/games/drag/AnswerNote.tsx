@@ -43,7 +43,7 @@ export function AnswerNote({ answer: { word, isCorrect }, layout }: AnswerNotePr
         </View>
         <View
           accessible
-          testID="answer-note"
+
           style={isCentered ? styles.columnTexts : styles.texts}
         >
           <AppText variant={title} isCentered={isCentered}>

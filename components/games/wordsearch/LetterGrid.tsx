@@ -19,7 +19,7 @@ interface LetterGridProps {
 export function LetterGrid({ board, cellSize, selection }: LetterGridProps): ReactElement {
   const sideLength = cellSize * board.grid.size;
   return (
-    <Card testID="wordsearch-grid" style={styles.card}>
+    <Card style={styles.card}>
       <GestureDetector gesture={selection.gesture}>
         <View style={{ width: sideLength, height: sideLength }}>
           <GridHighlights board={board} cellSize={cellSize} selection={selection} />
