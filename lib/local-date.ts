@@ -24,7 +24,12 @@ export function addDays(localDate: LocalDate, dayCount: number): LocalDate {
   return getUtcDate(new Date(convertToUtcMidnight(localDate).getTime() + dayCount * MS_PER_DAY));
 }
 
+/** Returns the number of days from 1 January 1970 to `localDate`. */
+export function getEpochDay(localDate: LocalDate): number {
+  return Date.parse(localDate) / MS_PER_DAY;
+}
+
 /** Returns the number of days from `start` to `end`; negative if `end` is earlier. */
 export function countDaysBetween(start: LocalDate, end: LocalDate): number {
-  return (convertToUtcMidnight(end).getTime() - convertToUtcMidnight(start).getTime()) / MS_PER_DAY;
+  return getEpochDay(end) - getEpochDay(start);
 }

@@ -1,5 +1,5 @@
 import type { GameType } from '@/lib/corpus/types';
-import { addDays, type LocalDate } from '@/lib/local-date';
+import { getEpochDay, type LocalDate } from '@/lib/local-date';
 
 import type { DailyActivity, GameStats } from './types';
 
@@ -38,10 +38,11 @@ export function getAnswerCount(activity: readonly DailyActivity[], localDate: Lo
 
 /** Counts consecutive days with an answer that end `today` or, before today's first, yesterday. */
 export function getDayStreak(activity: readonly DailyActivity[], today: LocalDate): number {
-  const activeDates = new Set(activity.map((day) => day.localDate));
-  const lastDate = activeDates.has(today) ? today : addDays(today, -1);
+  const activeDays = new Set(activity.map((day) => getEpochDay(day.localDate)));
+  const currentDay = getEpochDay(today);
+  const lastDay = activeDays.has(currentDay) ? currentDay : currentDay - 1;
   let dayCount = 0;
-  while (activeDates.has(addDays(lastDate, -dayCount))) {
+  while (activeDays.has(lastDay - dayCount)) {
     dayCount += 1;
   }
   return dayCount;

@@ -1,5 +1,5 @@
 import type { Word } from '@/lib/corpus/types';
-import type { LocalDate } from '@/lib/local-date';
+import { getEpochDay, type LocalDate } from '@/lib/local-date';
 import type { Progress, WordProgress } from '@/lib/progress/types';
 import { type RandomSource, shuffleItems } from '@/lib/random';
 
@@ -19,7 +19,7 @@ function getPriority(word: Word, stored: WordProgress | undefined, today: LocalD
   if (stored?.review) {
     return {
       tier: isWordDue(stored, today) ? PRIORITY_TIERS.due : PRIORITY_TIERS.scheduled,
-      rank: Date.parse(stored.review.dueDate),
+      rank: getEpochDay(stored.review.dueDate),
     };
   }
   return stored?.collected

@@ -4,12 +4,13 @@ import { transliterateWord } from '@/lib/text/transliterate';
 
 import { createQueryKey } from './query-key';
 
+/** Each list of terms is one string with a space before and after every term. */
 interface WordKeys {
   /** The headword in its modern, historical and Latin spellings. */
-  spellings: string[];
+  spellings: string;
   /** The modern relative and each word of the meaning in both languages. */
-  meaningTerms: string[];
-  /** All searchable fields, joined. */
+  meaningTerms: string;
+  /** All searchable fields, with their punctuation. */
   fullText: string;
 }
 
@@ -17,35 +18,27 @@ type MatchRule = (keys: WordKeys, queryKey: string) => boolean;
 
 /** Ordered from the strongest match to the weakest. A word's rank is its first matching index. */
 const MATCH_RULES: MatchRule[] = [
+  ({ spellings }, queryKey) => spellings.includes(` ${queryKey} `),
+  ({ spellings }, queryKey) => spellings.includes(` ${queryKey}`),
+  ({ meaningTerms }, queryKey) => meaningTerms.includes(` ${queryKey} `),
+  ({ meaningTerms }, queryKey) => meaningTerms.includes(` ${queryKey}`),
   ({ spellings }, queryKey) => spellings.includes(queryKey),
-  ({ spellings }, queryKey) => spellings.some((spelling) => spelling.startsWith(queryKey)),
-  ({ meaningTerms }, queryKey) => meaningTerms.includes(queryKey),
-  ({ meaningTerms }, queryKey) => meaningTerms.some((term) => term.startsWith(queryKey)),
-  ({ spellings }, queryKey) => spellings.some((spelling) => spelling.includes(queryKey)),
   ({ fullText }, queryKey) => fullText.includes(queryKey),
-  ({ fullText }, queryKey) => queryKey.split(' ').every((term) => fullText.includes(term)),
+  () => true,
 ];
 
 const keysByWord = new WeakMap<Word, WordKeys>();
 
-/** Normalises all `texts` in one call, which shortens the first search of a large corpus. */
-function createSearchKeys(texts: (string | undefined)[]): string[] {
-  return createSearchKey(texts.filter(Boolean).join('|')).split('|');
-}
-
 function createWordKeys({ headword, historicalSpelling, modernRelative, meaning }: Word): WordKeys {
-  const spellings = createSearchKeys([
-    headword,
-    historicalSpelling,
-    transliterateWord(headword),
-    // ё is transliterated as either "yo" or "e".
-    transliterateWord(headword.replaceAll('ё', 'е')),
-  ]);
-  const meanings = createSearchKeys([modernRelative, meaning.ru, meaning.en]);
+  const cyrillic = createSearchKey([headword, historicalSpelling].join(' '));
+  // Users transliterate ё as either "yo" or "e".
+  const latin = transliterateWord(headword);
+  const spellings = ` ${cyrillic} ${latin} ${latin.replaceAll('yo', 'e')} `;
+  const meanings = createSearchKey([modernRelative, meaning.ru, meaning.en].join(' '));
   return {
     spellings,
-    meaningTerms: meanings.flatMap((text) => text.split(/[^a-zа-я0-9]+/)),
-    fullText: [...spellings, ...meanings].join('\n'),
+    meaningTerms: ` ${meanings.replace(/[^a-zа-я0-9 ]/g, ' ')} `,
+    fullText: spellings + meanings,
   };
 }
 
@@ -59,7 +52,7 @@ function getWordKeys(word: Word): WordKeys {
 }
 
 /**
- * Returns the `words` that match `query`, best first; equal matches keep their order.
+ * Returns the `words` that contain every term of `query`, best first; ties keep their order.
  * A blank `query` returns the `words` array itself.
  */
 export function searchWords(words: readonly Word[], query: string): readonly Word[] {
@@ -67,11 +60,14 @@ export function searchWords(words: readonly Word[], query: string): readonly Wor
   if (queryKey === '') {
     return words;
   }
+  const queryTerms = queryKey.split(' ');
   const wordsByRank = MATCH_RULES.map((): Word[] => []);
   for (const word of words) {
     const keys = getWordKeys(word);
-    const rank = MATCH_RULES.findIndex((isMatch) => isMatch(keys, queryKey));
-    wordsByRank[rank]?.push(word);
+    if (queryTerms.every((term) => keys.fullText.includes(term))) {
+      const rank = MATCH_RULES.findIndex((isMatch) => isMatch(keys, queryKey));
+      wordsByRank[rank]?.push(word);
+    }
   }
   return wordsByRank.flat();
 }

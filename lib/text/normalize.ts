@@ -20,7 +20,7 @@ export function normalizeLetters(text: string): string {
 export function createSearchKey(text: string): string {
   return normalizeLetters(text)
     .replace(/[ѣіѳѵ]/g, (letter) => MODERN_LETTERS[letter] ?? letter)
-    .replace(/([а-я])ъ(?![а-я])/g, '$1')
+    .replace(/(?<=[а-я])ъ(?![а-я])/g, '')
     .replace(/[‘’]/g, "'")
     .replace(/\s+/g, ' ')
     .trim();
