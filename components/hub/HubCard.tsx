@@ -59,9 +59,9 @@ export function HubCard({
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: 0 },
   horizontalCard: { flexDirection: 'row-reverse' },
-  phoneArtwork: { height: 72 },
+  phoneArtwork: { height: 68 },
   tabletArtwork: { height: 148 },
-  sideArtwork: { width: '48%', minHeight: 72 },
+  sideArtwork: { width: '48%', minHeight: 64 },
   texts: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   tabletTexts: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.lg },
   sideTexts: { flex: 1, justifyContent: 'center' },
