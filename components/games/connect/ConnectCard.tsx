@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import {
   hasVerdict,
@@ -8,6 +8,10 @@ import {
   STATUS_TEXT_COLORS,
   useStatusStyles,
 } from '@/components/games/drag/item-status';
+import {
+  fitMeaningFontSize,
+  MEANING_LINE_HEIGHT_EM,
+} from '@/components/games/pairs/meaning-metrics';
 import { AppText } from '@/components/ui/AppText';
 import { Shake } from '@/components/ui/motion/Shake';
 import { Touchable } from '@/components/ui/Touchable';
@@ -25,6 +29,14 @@ interface ConnectCardProps {
   onPress: () => void;
 }
 
+const BORDER_WIDTH_DP = 1;
+/** The wider padding keeps the text clear of the card's port. */
+const PHONE_PADDINGS = {
+  word: { paddingLeft: SPACING.xs, paddingRight: SPACING.sm },
+  meaning: { paddingLeft: SPACING.md, paddingRight: SPACING.xs },
+};
+const TABLET_PADDING = { paddingLeft: SPACING.xl, paddingRight: SPACING.lg };
+
 export function ConnectCard({
   card: { word, column, frame },
   status,
@@ -35,12 +47,23 @@ export function ConnectCard({
   const language = useLanguage();
   const statusStyles = useStatusStyles();
   const { isTablet, isCompactHeight } = useWindowClass();
+  const { fontScale } = useWindowDimensions();
   const text = column === 'word' ? word.headword : word.meaning[language];
   const textProps = {
     testID: `connect-${column}-text`,
     color: STATUS_TEXT_COLORS[status],
-    maxFontSizeMultiplier: isCompactHeight ? 1 : 1.2,
   };
+  const padding = isTablet ? TABLET_PADDING : PHONE_PADDINGS[column];
+  const textBox = {
+    width: frame.width - padding.paddingLeft - padding.paddingRight - 2 * BORDER_WIDTH_DP,
+    height: frame.height - EDGE_HEIGHT_DP - BORDER_WIDTH_DP,
+  };
+  const phoneFontSize = isCompactHeight ? 13 : 15;
+  const meaningFontSize = fitMeaningFontSize(
+    word.meaning[language],
+    textBox,
+    (isTablet ? 22 : phoneFontSize) * fontScale,
+  );
   const pair = { headword: word.headword, meaning: word.meaning[language] };
   return (
     <Shake errorCount={wrongLineCount} style={[styles.frame, frame]}>
@@ -51,19 +74,24 @@ export function ConnectCard({
         accessibilityHint={hasVerdict(status) ? undefined : t(`connect.cardHints.${column}`)}
         disabled={hasVerdict(status)}
         onPress={onPress}
-        style={[styles.card, styles[column], isTablet && styles.tabletCard, statusStyles[status]]}
+        style={[styles.card, padding, statusStyles[status]]}
       >
         {column === 'word' ? (
           <Headword
             word={word}
             variant="subheading"
             maxFontSize={isTablet ? 28 : 18}
+            maxFontSizeMultiplier={isCompactHeight ? 1 : 1.5}
             isCentered
             {...textProps}
           />
         ) : (
           <AppText
-            style={isTablet ? styles.tabletText : isCompactHeight && styles.compactText}
+            allowFontScaling={false}
+            style={{
+              fontSize: meaningFontSize,
+              lineHeight: meaningFontSize * MEANING_LINE_HEIGHT_EM,
+            }}
             {...textProps}
           >
             {text}
@@ -80,12 +108,7 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'center',
     borderRadius: RADIUS.button,
-    borderWidth: 1,
+    borderWidth: BORDER_WIDTH_DP,
     borderBottomWidth: EDGE_HEIGHT_DP,
   },
-  word: { paddingLeft: SPACING.xs, paddingRight: SPACING.sm },
-  meaning: { paddingLeft: SPACING.md, paddingRight: SPACING.xs },
-  tabletCard: { paddingLeft: SPACING.xl, paddingRight: SPACING.lg },
-  compactText: { fontSize: 13, lineHeight: 16 },
-  tabletText: { fontSize: 22, lineHeight: 30 },
 });

@@ -28,9 +28,9 @@ export function ClueCard({ word, status, showsMeaning }: ClueCardProps): ReactEl
   const { t } = useTranslation();
   const language = useLanguage();
   const statusStyles = useStatusStyles();
-  const { isTablet } = useWindowClass();
+  const { isTablet, isLandscape } = useWindowClass();
   const meaning = word.meaning[language];
-  const maxFontSizeMultiplier = isTablet ? 1.2 : 1;
+  const maxFontSizeMultiplier = isTablet && isLandscape ? 1.2 : 1;
   const headwordProps = {
     testID: 'wordsearch-headword',
     variant: isTablet ? 'heading' : 'subheading',
