@@ -2,13 +2,14 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ButtonProps } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Screen } from '@/components/ui/Screen';
 import { StateView } from '@/components/ui/StateView';
 import type { CameraAccess } from '@/hooks/hunt/useCameraAccess';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useServices } from '@/hooks/useServices';
+import { useWindowClass } from '@/hooks/useWindowClass';
 
 interface CameraDeniedScreenProps {
   header: ReactNode;
@@ -19,6 +20,7 @@ interface CameraDeniedScreenProps {
 export function CameraDeniedScreen({ header, access }: CameraDeniedScreenProps): ReactElement {
   const { t } = useTranslation();
   const { camera } = useServices();
+  const { isLandscape } = useWindowClass();
   const buttons: ButtonProps[] = [
     { label: t('hunt.denied.openSettings'), onPress: () => void camera.openSettings() },
   ];
@@ -31,7 +33,16 @@ export function CameraDeniedScreen({ header, access }: CameraDeniedScreenProps):
   }
   useAnnouncement(t('hunt.denied.title'));
   return (
-    <Screen header={header} footer={<ButtonRow buttons={buttons} />}>
+    <Screen
+      header={header}
+      footer={
+        isLandscape ? (
+          <ButtonRow buttons={buttons} />
+        ) : (
+          buttons.map((button) => <Button key={button.label} {...button} />)
+        )
+      }
+    >
       <StateView
         pictogram="spyglass"
         errorIcon={CameraOff}

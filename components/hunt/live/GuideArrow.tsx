@@ -18,8 +18,8 @@ interface GuideArrowProps {
 }
 
 const RETICLE_GAP_DP = 28;
-/** Keeps the arrow clear of the counter and the hint on a phone in landscape. */
-const VERTICAL_MARGIN_DP = 98;
+/** Keeps the arrow clear of the counter on a phone in landscape. */
+const VERTICAL_MARGIN_DP = 76;
 
 /** An arrow that moves around the reticle and points to the nearest of `cards`. */
 export function GuideArrow({ cards, pose }: GuideArrowProps): ReactElement {

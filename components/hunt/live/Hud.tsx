@@ -24,7 +24,7 @@ interface HudProps {
 /** The head-up display around the camera image: End hunt, the counter, help and a hint. */
 export function Hud({ hint, children }: HudProps): ReactElement {
   const { t } = useTranslation();
-  const { isLandscape, pageMargin } = useWindowClass();
+  const { isLandscape, isTablet, pageMargin } = useWindowClass();
   const { found, target } = useHunt((state) => state.hunt);
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   return (
@@ -46,9 +46,10 @@ export function Hud({ hint, children }: HudProps): ReactElement {
           pointerEvents="box-none"
           style={[styles.footer, isLandscape && styles.landscapeFooter]}
         >
-          {isLandscape && <View pointerEvents="none" style={styles.corner} />}
-          {hint}
-          <View pointerEvents="box-none" style={[styles.controls, isLandscape && styles.corner]}>
+          <View pointerEvents="none" style={isLandscape && !isTablet && styles.narrowHint}>
+            {hint}
+          </View>
+          <View pointerEvents="box-none" style={styles.controls}>
             {children}
           </View>
         </View>
@@ -64,8 +65,8 @@ export function Hud({ hint, children }: HudProps): ReactElement {
   );
 }
 
-/** Fits the compact radar between two turn buttons. */
-const MIN_CORNER_WIDTH_DP = 196;
+/** Keeps the hint clear of the reticle on a phone in landscape. */
+const NARROW_HINT_WIDTH_DP = 180;
 
 const styles = StyleSheet.create({
   frame: {
@@ -75,12 +76,15 @@ const styles = StyleSheet.create({
   },
   header: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
   footer: { alignItems: 'center', gap: SPACING.md },
-  landscapeFooter: { flexDirection: 'row', alignItems: 'flex-end' },
+  landscapeFooter: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: SPACING.md,
   },
-  corner: { flexGrow: 1, flexBasis: MIN_CORNER_WIDTH_DP },
+  narrowHint: { maxWidth: NARROW_HINT_WIDTH_DP },
 });

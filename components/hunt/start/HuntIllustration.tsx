@@ -8,6 +8,7 @@ import { EraIllustration } from '@/components/ui/EraIllustration';
 import { PALETTES } from '@/constants/palette';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useCorpus } from '@/hooks/useProgress';
+import { useWindowClass } from '@/hooks/useWindowClass';
 import type { EraId } from '@/lib/corpus/types';
 
 interface HuntIllustrationProps {
@@ -27,8 +28,10 @@ const CARD_TRANSFORMS: ViewStyle['transform'][] = [
 export function HuntIllustration({ eraId }: HuntIllustrationProps): ReactElement {
   const words = useCorpus().getEraWords(eraId).slice(0, CARD_TRANSFORMS.length);
   const [size, handleLayout] = useMeasuredSize();
+  const { isCompactHeight, isLandscape } = useWindowClass();
+  const aspectRatio = isCompactHeight && !isLandscape ? 2.25 : 2;
   return (
-    <View aria-hidden style={styles.frame} onLayout={handleLayout}>
+    <View aria-hidden style={[styles.frame, { aspectRatio }]} onLayout={handleLayout}>
       <EraIllustration eraId={eraId} style={StyleSheet.absoluteFill} />
       {size && (
         <CenteredLayer>
@@ -52,7 +55,7 @@ export function HuntIllustration({ eraId }: HuntIllustrationProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', aspectRatio: 2, overflow: 'hidden' },
+  frame: { width: '100%', overflow: 'hidden' },
   artwork: {
     top: '5%',
     width: ARTWORK_WIDTH_DP,

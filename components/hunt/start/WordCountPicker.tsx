@@ -31,7 +31,7 @@ export function WordCountPicker({ wordCount, onChange }: WordCountPickerProps): 
             style={[styles.option, isSelected && styles.selected]}
           >
             <AppText
-              variant="subheading"
+              variant="button"
               color={isSelected ? 'primary' : 'text'}
               maxFontSizeMultiplier={1.3}
               isCentered

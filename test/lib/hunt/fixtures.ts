@@ -5,7 +5,7 @@ import { createPose } from '@/lib/hunt/camera-pose';
 export const createAngleArbitrary = (min: number, max: number) =>
   fc.integer({ min: min * 100, max: max * 100 }).map((hundredths) => hundredths / 100);
 
-export const headingArbitrary = createAngleArbitrary(0, 359);
+const headingArbitrary = createAngleArbitrary(0, 359);
 
 export const directionArbitrary = fc.record({
   headingDeg: headingArbitrary,
