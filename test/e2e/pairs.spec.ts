@@ -1,12 +1,11 @@
 import { expect } from '@playwright/test';
 
-import { getHubGameUrl } from '@/test/support/game-url';
-
 import { expectNoLayoutFaultsOnAnyDevice } from './support/board-layout';
 import { test } from './support/fixtures';
+import { findLongestWordQuest } from './support/longest-word-quest';
 import { playPairsBoard } from './support/players/pairs-player';
 
-test.beforeEach(({ page }) => page.goto(`${getHubGameUrl('pairs')}&seed=1`));
+test.beforeEach(({ page }) => page.goto(findLongestWordQuest('pairs').url));
 
 test('pairs is played to its result by touch', async ({ page }) => {
   await playPairsBoard(page);

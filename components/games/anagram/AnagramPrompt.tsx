@@ -3,34 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MeaningText } from '@/components/games/letters/MeaningText';
+import { type PromptSize, usePromptSize } from '@/components/games/letters/usePromptSize';
 import { AppText } from '@/components/ui/AppText';
 import { BarkPanel } from '@/components/ui/BarkPanel';
 import { EraEmblem } from '@/components/ui/EraEmblem';
 import { SPACING } from '@/constants/dimensions';
-import { useWindowClass, type WindowClass } from '@/hooks/useWindowClass';
 import type { Word } from '@/lib/corpus/types';
 
 interface AnagramPromptProps {
   word: Word;
 }
 
-interface PromptMetrics {
-  emblemSize: number;
-  gap: number;
-}
-
-function getPromptMetrics({ isTablet, isCompactHeight, isLandscape }: WindowClass): PromptMetrics {
-  if (isTablet) {
-    return { emblemSize: 168, gap: SPACING.xl };
-  }
-  return isCompactHeight && !isLandscape
-    ? { emblemSize: 60, gap: SPACING.sm }
-    : { emblemSize: 108, gap: SPACING.md };
-}
+const PROMPT_METRICS: Record<PromptSize, { emblemSize: number; gap: number }> = {
+  small: { emblemSize: 60, gap: SPACING.sm },
+  medium: { emblemSize: 100, gap: SPACING.md },
+  large: { emblemSize: 168, gap: SPACING.xl },
+};
 
 export function AnagramPrompt({ word }: AnagramPromptProps): ReactElement {
   const { t } = useTranslation();
-  const { emblemSize, gap } = getPromptMetrics(useWindowClass());
+  const { emblemSize, gap } = PROMPT_METRICS[usePromptSize()];
   return (
     <BarkPanel style={[styles.panel, { gap }]}>
       <AppText role="heading" variant="overline" color="textMuted" isCentered>

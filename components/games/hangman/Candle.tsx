@@ -81,7 +81,7 @@ export const Candle = memo(function Candle({
   }, [isLit, extinguishFraction]);
 
   const flameStyle = useAnimatedStyle(() => {
-    const opacity = interpolate(extinguishFraction.get(), [0, 0.35, 1], [1, 0, 0]);
+    const opacity = interpolate(extinguishFraction.get(), [0, 0.35], [1, 0], 'clamp');
     const scale = isMotionReduced ? 1 : 0.3 + 0.7 * opacity;
     const angle = phase.get() + phaseOffset;
     // Integer frequencies keep the motion continuous when the phase wraps around.

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MeaningText } from '@/components/games/letters/MeaningText';
+import { type PromptSize, usePromptSize } from '@/components/games/letters/usePromptSize';
 import { AppText } from '@/components/ui/AppText';
 import { BarkPanel } from '@/components/ui/BarkPanel';
 import { SPACING } from '@/constants/dimensions';
-import { useWindowClass, type WindowClass } from '@/hooks/useWindowClass';
 import type { Word } from '@/lib/corpus/types';
 import { MAX_MISS_COUNT } from '@/lib/games/hangman';
 
@@ -18,31 +18,26 @@ interface HangmanPromptProps {
   missCount: number;
 }
 
-function getCandleWidth({ isTablet, isCompactHeight, isLandscape }: WindowClass): number {
-  if (isCompactHeight && !isLandscape) {
-    return 30;
-  }
-  return isTablet && !isCompactHeight ? 72 : 48;
-}
+const CANDLE_WIDTHS_DP: Record<PromptSize, number> = { small: 30, medium: 44, large: 72 };
 
 /** One candle for each allowed miss, above the word's meaning. */
 export function HangmanPrompt({ word, missCount }: HangmanPromptProps): ReactElement {
   const { t } = useTranslation();
-  const windowClass = useWindowClass();
+  const promptSize = usePromptSize();
   return (
     <>
-      <View style={[styles.candles, windowClass.isTablet && styles.tabletCandles]}>
+      <View style={[styles.candles, promptSize === 'large' && styles.largeCandles]}>
         <View aria-hidden style={styles.candleRow}>
           {Array.from({ length: MAX_MISS_COUNT }, (_value, index) => (
             <Candle
               key={index}
               isLit={index < MAX_MISS_COUNT - missCount}
-              width={getCandleWidth(windowClass)}
+              width={CANDLE_WIDTHS_DP[promptSize]}
               phaseOffset={index}
             />
           ))}
         </View>
-        <AppText variant={windowClass.isTablet ? 'body' : 'caption'} color="textMuted" isCentered>
+        <AppText variant={promptSize === 'large' ? 'body' : 'caption'} color="textMuted" isCentered>
           {describeCandles(missCount, t)}
         </AppText>
       </View>
@@ -55,7 +50,7 @@ export function HangmanPrompt({ word, missCount }: HangmanPromptProps): ReactEle
 
 const styles = StyleSheet.create({
   candles: { gap: SPACING.xs },
-  tabletCandles: { flexGrow: 0.5, justifyContent: 'center', gap: SPACING.md },
+  largeCandles: { flexGrow: 0.5, justifyContent: 'center', gap: SPACING.md },
   candleRow: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xs },
   panel: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.md },
 });

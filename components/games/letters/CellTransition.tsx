@@ -40,7 +40,8 @@ export function CellTransition({ source, target, children }: CellTransitionProps
   }, [remainingFraction]);
 
   const animatedStyle = useAnimatedStyle(() => {
-    const distanceFraction = isMotionReduced ? 0 : remainingFraction.get();
+    // The first frame's timestamp can precede the start time, which makes the easing overshoot.
+    const distanceFraction = isMotionReduced ? 0 : Math.min(remainingFraction.get(), 1);
     return {
       opacity: isMotionReduced ? 1 - remainingFraction.get() : 1,
       transform: [

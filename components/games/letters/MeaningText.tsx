@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useWindowClass } from '@/hooks/useWindowClass';
 import type { Word } from '@/lib/corpus/types';
+
+import { usePromptSize } from './usePromptSize';
 
 interface MeaningTextProps {
   word: Word;
@@ -13,13 +14,13 @@ interface MeaningTextProps {
 /** The meaning of the word to be spelled. */
 export function MeaningText({ word }: MeaningTextProps): ReactElement {
   const language = useLanguage();
-  const { isTablet, isCompactHeight, isLandscape } = useWindowClass();
+  const promptSize = usePromptSize();
   return (
     <AppText
       testID="spelling-meaning"
       variant="lead"
       isCentered
-      style={[isCompactHeight && !isLandscape && styles.compact, isTablet && styles.tablet]}
+      style={promptSize !== 'medium' && styles[promptSize]}
     >
       {word.meaning[language]}
     </AppText>
@@ -27,6 +28,6 @@ export function MeaningText({ word }: MeaningTextProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  compact: { fontSize: 17, lineHeight: 24 },
-  tablet: { fontSize: 30, lineHeight: 42 },
+  small: { fontSize: 17, lineHeight: 24 },
+  large: { fontSize: 30, lineHeight: 42 },
 });

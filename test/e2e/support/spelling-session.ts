@@ -16,8 +16,7 @@ async function completeRound(page: Page, playBoard: BoardPlayer) {
 
 /** Plays the first quest of `gameType` to its result, and returns its round count. */
 export async function playFirstQuest(page: Page, gameType: GameType, playBoard: BoardPlayer) {
-  const quests = corpus.chapters.flatMap((chapter) => chapter.questIds).map(corpus.getQuest);
-  const { id, wordIds } = quests.find((quest) => quest.gameType === gameType);
+  const { id, wordIds } = corpus.quests.find((quest) => quest.gameType === gameType);
   await page.goto(`${getGameUrl({ origin: 'quest', questId: id })}&seed=1`);
   for (let roundIndex = 0; roundIndex < wordIds.length; roundIndex += 1) {
     await completeRound(page, playBoard);

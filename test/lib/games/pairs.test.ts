@@ -87,6 +87,15 @@ describe('any board', () => {
   });
 });
 
+test('any of the twelve cards can come first', () => {
+  const firstCards = Array.from(
+    { length: 200 },
+    (_value, seed) => getBoardHistory(pairsDefinition, WORDS, [], seed)[0].cards[0],
+  );
+
+  expect(new Set(firstCards.map(({ word, content }) => `${word.id} ${content}`)).size).toBe(12);
+});
+
 describe('moves', () => {
   test('a card does not match itself', () => {
     expect(getCardNames(flipCards('AA'), 'selected')).toBe('A');

@@ -3,7 +3,7 @@ import { getWordByText } from '../shipped-corpus';
 const CARD_COUNT = 12;
 
 /** Returns the word that the label of a face-up card names. */
-export function getCardWord(label: string) {
+function getCardWord(label: string) {
   return getWordByText(label.replace(/^.*?: /, ''));
 }
 

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { MISMATCH_DURATION_MS } from '@/components/games/pairs/PairsBoardView';
 import { planSession } from '@/lib/games/session-plan';
+import { getFirstSentence } from '@/lib/text/sentences';
 import { getGameUrl } from '@/test/support/game-url';
 import { pressButton } from '@/test/support/interactions';
 import {
@@ -82,12 +83,10 @@ test('a double tap on the second card does not skip the mismatch', async () => {
   expect(await flipCard(secondPair.meaningIndex)).toContain('not a pair');
 });
 
-test('a match shows a note about its word', async () => {
+test('a match shows a line of the history of its word', async () => {
   await startPairs([firstPair.headwordIndex, firstPair.meaningIndex]);
 
-  expect(screen.getByTestId('answer-note')).toHaveTextContent(firstPair.word.meaning.en, {
-    exact: false,
-  });
+  expect(screen.getByText(getFirstSentence(firstPair.word.context.en))).toBeOnTheScreen();
 });
 
 test('a match that counts as wrong says why', async () => {
