@@ -3,7 +3,7 @@ import { getWordByText } from '../shipped-corpus';
 const CARD_COUNT = 12;
 
 /** Returns the word that the label of a face-up card names. */
-function getCardWord(label: string) {
+export function getCardWord(label: string) {
   return getWordByText(label.replace(/^.*?: /, ''));
 }
 
