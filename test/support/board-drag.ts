@@ -23,13 +23,13 @@ export async function startDragGame(gameType: GameType, { window, areaSize } = {
 }
 
 /** Returns the centre, in board coordinates, of the positioned item that contains `element`. */
-export function getItemCenter(element): Point {
+function getItemCenter(element): Point {
   const style = StyleSheet.flatten(element.props.style);
   return style?.left === undefined ? getItemCenter(element.parent) : getFrameCenter(style);
 }
 
 /** Touches the first of `points`, moves through the others and ends the gesture at the last. */
-export async function dragThrough(points: Point[], { isCancelled = false } = {}) {
+async function dragThrough(points: Point[], { isCancelled = false } = {}) {
   const [start, ...moves] = points;
   fireGestureHandler(getByGestureTestId('board-drag'), [
     { state: State.BEGAN, ...start },
