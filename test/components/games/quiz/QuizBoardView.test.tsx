@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+
+import { getGameUrl } from '@/test/support/game-url';
+import { getTextContent, pressButton, pressElement } from '@/test/support/interactions';
+import { createTestServices, renderApp } from '@/test/support/render-app';
+import { corpus } from '@/test/support/shipped-corpus';
+import { openTestStore } from '@/test/support/test-store';
+
+const DUE_WORDS = corpus.words.slice(0, 3);
+
+/** Starts a review of three due words and answers its first `roundCount` rounds. */
+async function playReview(roundCount) {
+  const services = await createTestServices();
+  await (await openTestStore(services)).playQuiz(DUE_WORDS.map(({ id }) => id));
+  services.clock.advanceDays(10);
+  await renderApp(services, { url: getGameUrl({ origin: 'review' }) });
+  for (let roundIndex = 0; roundIndex < roundCount; roundIndex += 1) {
+    await pressElement(screen.getAllByTestId('quiz-option')[0]);
+    await pressButton('Continue');
+  }
+}
+
+function getPromptText() {
+  return getTextContent(screen.getByTestId('quiz-prompt'));
+}
+
+test('the second review question shows a meaning and is answered with its word', async () => {
+  await playReview(1);
+  const word = DUE_WORDS.find(({ meaning }) => getPromptText().includes(meaning.en));
+
+  await pressButton(word.headword);
+
+  expect(screen.getByText('Correct!')).toBeOnTheScreen();
+});
+
+test('the third review question shows a citation and is answered with the omitted word', async () => {
+  await playReview(2);
+  const word = DUE_WORDS.find(({ examples }) =>
+    examples.some(({ text, wordForm }) =>
+      getPromptText().includes(text.replaceAll(wordForm, '_______')),
+    ),
+  );
+
+  await pressButton(word.headword);
+
+  expect(screen.getByText('Correct!')).toBeOnTheScreen();
+});
+
+test('replaying a finished review says that nothing is due', async () => {
+  await playReview(3);
+
+  await pressButton('Replay');
+
+  expect(screen.getByText('All reviewed')).toBeOnTheScreen();
+});
