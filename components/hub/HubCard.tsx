@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { HubArtwork, type ArtworkName } from '@/components/game-launcher/artwork/HubArtwork';
 import { AppText } from '@/components/ui/AppText';
 import { TouchableCard } from '@/components/ui/Card';
 import { SPACING } from '@/constants/dimensions';
 import { useWindowClass } from '@/hooks/useWindowClass';
-
-import { type ArtworkName, HubArtwork } from './artwork/HubArtwork';
 
 interface HubCardProps {
   name: ArtworkName;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { openWordSetList } from '@/components/word-sets/routes';
+import { openWordSetList } from '@/components/navigation/routes';
+import { Grid, GridCell } from '@/components/ui/Grid';
 import { useProgress } from '@/hooks/useProgress';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import { GAME_TYPES, type GameType } from '@/lib/corpus/types';
 import type { WordFilter } from '@/lib/games/word-filter';
 import { getGameStats } from '@/lib/progress/statistics';
 
-import { Grid, GridCell } from './Grid';
 import { HubCard } from './HubCard';
 
 interface HubCardGridProps {

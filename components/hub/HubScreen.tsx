@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useGameLauncher } from '@/components/game-launcher/useGameLauncher';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { SPACING } from '@/constants/dimensions';
@@ -11,7 +12,6 @@ import { FilterChips } from './filters/FilterChips';
 import { FilterSummary } from './filters/FilterSummary';
 import { HubCardGrid } from './HubCardGrid';
 import { ReviewCard } from './ReviewCard';
-import { useGameLauncher } from './useGameLauncher';
 import { WideningSheet } from './WideningSheet';
 
 export function HubScreen(): ReactElement {

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { openGame } from '@/components/navigation/routes';
+import { ActionPanel } from '@/components/ui/ActionPanel';
 import { useCorpus, useProgress } from '@/hooks/useProgress';
 import { useToday } from '@/hooks/useToday';
 import { summarizeReviews } from '@/lib/review/review-summary';
-
-import { ActionPanel } from './ActionPanel';
 
 interface ReviewCardProps {
   /** The action offered before any word has been practised. */

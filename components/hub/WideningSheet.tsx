@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WordShortfall } from '@/components/game-launcher/WordShortfall';
+import { ActionPanel } from '@/components/ui/ActionPanel';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import { useFilterLabels } from '@/hooks/hub/useFilterLabels';
-import { usePoolContext } from '@/hooks/hub/usePoolContext';
+import { usePoolContext } from '@/hooks/usePoolContext';
 import type { GameType } from '@/lib/corpus/types';
 import { findSmallestWidening } from '@/lib/games/filter-widening';
 import type { WordFilter } from '@/lib/games/word-filter';
-
-import { ActionPanel } from './ActionPanel';
-import { WordShortfall } from './WordShortfall';
 
 interface WideningSheetProps {
   gameType: GameType;

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { createArchStyle } from '@/components/ui/arch-style';
 import { Pictogram } from '@/components/ui/Pictogram';
 import { Touchable } from '@/components/ui/Touchable';
 import { Headword } from '@/components/word/Headword';
@@ -9,10 +10,9 @@ import { RADIUS, SPACING } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
 import { useExhibitLabel } from '@/hooks/museum/useExhibitLabel';
 import { usePalette } from '@/hooks/useAppearance';
-import { type Exhibit, getFirstLetter } from '@/lib/museum/exhibits';
+import { getFirstLetter, type Exhibit } from '@/lib/museum/exhibits';
 import { MAX_TILE_FONT_SCALE } from '@/lib/museum/grid-layout';
 
-import { createArchStyle } from './arch-style';
 import { ExhibitMark } from './ExhibitMark';
 
 interface ExhibitTileProps extends Exhibit {

@@ -2,14 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { IllustratedCard } from '@/components/ui/IllustratedCard';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SPACING } from '@/constants/dimensions';
 import { useCollectionCount } from '@/hooks/museum/useCollectionCount';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useCorpus } from '@/hooks/useProgress';
 import type { EraId } from '@/lib/corpus/types';
-
-import { IllustratedCard } from './IllustratedCard';
 
 interface HallHeaderProps {
   eraId: EraId;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { createArchStyle } from '@/components/ui/arch-style';
 import { EraIllustration } from '@/components/ui/EraIllustration';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -12,8 +13,6 @@ import { useDictionaryMode } from '@/hooks/museum/useDictionaryMode';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useCorpus } from '@/hooks/useProgress';
 import type { Era, EraId } from '@/lib/corpus/types';
-
-import { createArchStyle } from './arch-style';
 
 interface MuseumGuideProps {
   onSelectHall: (eraId: EraId) => void;

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/dimensions';
 import { useLanguage } from '@/hooks/useLanguage';
+import { formatEraYears } from '@/lib/corpus/era-years';
 import type { Era } from '@/lib/corpus/types';
-import { formatEraYears } from '@/lib/story/era-years';
 
 interface EraHeadingProps {
   era: Era;

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { EraIllustration, ILLUSTRATION_ASPECT_RATIO } from '@/components/ui/EraIllustration';
-import { type Size, useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import type { EraId } from '@/lib/corpus/types';
+import type { Size } from '@/lib/geometry';
 
 interface EraLandmarkProps {
   eraId: EraId;

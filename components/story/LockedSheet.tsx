@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { openChapter } from '@/components/navigation/routes';
 import { AppText } from '@/components/ui/AppText';
 import { BarkPanel } from '@/components/ui/BarkPanel';
 import { Button } from '@/components/ui/Button';
@@ -15,7 +16,6 @@ import { useLanguage } from '@/hooks/useLanguage';
 import type { Chapter, Era } from '@/lib/corpus/types';
 
 import { ChapterLabel } from './ChapterLabel';
-import { showChapter } from './story-routes';
 
 interface LockedSheetProps {
   entry: Era | Chapter;
@@ -33,16 +33,16 @@ export function LockedSheet({ entry, onClose }: LockedSheetProps): ReactElement 
     return null;
   }
 
-  const showCurrentChapter = (): void => {
+  const openCurrentChapter = (): void => {
     onClose();
-    showChapter(currentChapter.id);
+    openChapter(currentChapter.id);
   };
 
   return (
     <Sheet
       title={entry.title[language]}
       onClose={onClose}
-      footer={<Button label={t('story.locked.toCurrentChapter')} onPress={showCurrentChapter} />}
+      footer={<Button label={t('story.locked.toCurrentChapter')} onPress={openCurrentChapter} />}
     >
       <BarkPanel style={styles.panel}>
         <Pictogram name="padlock" size={44} color={palette.rewardText} />

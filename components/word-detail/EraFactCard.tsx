@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IllustratedCard } from '@/components/museum/IllustratedCard';
 import { AppText } from '@/components/ui/AppText';
+import { IllustratedCard } from '@/components/ui/IllustratedCard';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useCorpus } from '@/hooks/useProgress';
 import type { Word } from '@/lib/corpus/types';

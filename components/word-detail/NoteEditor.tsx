@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -10,9 +10,9 @@ import { Dialog } from '@/components/ui/overlay/Dialog';
 import { Overlay } from '@/components/ui/overlay/Overlay';
 import { MAX_READING_WIDTH_DP, RADIUS, SPACING } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
-import { useNoteDraft } from '@/hooks/museum/useNoteDraft';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useWindowClass } from '@/hooks/useWindowClass';
+import { useNoteDraft } from '@/hooks/word-detail/useNoteDraft';
 import { getNoteLength, MAX_NOTE_LENGTH } from '@/lib/progress/word-rules';
 
 import { NoteInput } from './NoteInput';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Section } from '@/components/story/Section';
 import { AppText } from '@/components/ui/AppText';
+import { Section } from '@/components/ui/Section';
 import { AddToWordSetButton } from '@/components/word-sets/AddToWordSetButton';
 import { SPACING } from '@/constants/dimensions';
 import { useLanguage } from '@/hooks/useLanguage';

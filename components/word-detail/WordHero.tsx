@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createArchStyle } from '@/components/museum/arch-style';
 import { AppText } from '@/components/ui/AppText';
+import { createArchStyle } from '@/components/ui/arch-style';
 import { Entrance } from '@/components/ui/motion/Entrance';
 import { Pictogram } from '@/components/ui/Pictogram';
 import { Headword } from '@/components/word/Headword';

@@ -1,14 +1,14 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { WordSetEmblem } from '@/components/word/WordSetEmblem';
 import { SPACING } from '@/constants/dimensions';
 import { useProgress } from '@/hooks/useProgress';
 
 import { MembershipSheet } from './MembershipSheet';
-import { WordSetEmblem } from './WordSetEmblem';
 
 interface AddToWordSetButtonProps {
   wordId: string;

@@ -1,17 +1,17 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/overlay/Sheet';
+import { WordSetEmblem } from '@/components/word/WordSetEmblem';
 import { useCommitChange, useCorpus, useProgress } from '@/hooks/useProgress';
 import { getWordSetWords, toggleWordInSet } from '@/lib/word-sets/word-set-rules';
 
 import { CheckboxMark } from './CheckboxMark';
 import { CreateWordSetDialog } from './CreateWordSetDialog';
-import { WordSetEmblem } from './WordSetEmblem';
 
 interface MembershipSheetProps {
   wordId: string;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { openWordSet } from '@/components/navigation/routes';
 import { AppText } from '@/components/ui/AppText';
 import { TouchableCard } from '@/components/ui/Card';
 import { Disc } from '@/components/ui/Disc';
@@ -12,8 +13,6 @@ import { usePalette } from '@/hooks/useAppearance';
 import { useCorpus } from '@/hooks/useProgress';
 import type { WordSet } from '@/lib/progress/types';
 import { getWordSetWords } from '@/lib/word-sets/word-set-rules';
-
-import { openWordSet } from './routes';
 
 interface WordSetCardProps {
   wordSet: WordSet;

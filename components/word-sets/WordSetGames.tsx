@@ -2,19 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { HubArtwork } from '@/components/hub/artwork/HubArtwork';
-import { Grid, GridCell } from '@/components/hub/Grid';
-import { useGameLauncher } from '@/components/hub/useGameLauncher';
-import { WordShortfall } from '@/components/hub/WordShortfall';
+import { HubArtwork } from '@/components/game-launcher/artwork/HubArtwork';
+import { useGameLauncher } from '@/components/game-launcher/useGameLauncher';
+import { WordShortfall } from '@/components/game-launcher/WordShortfall';
+import { openWordPicker } from '@/components/navigation/routes';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { TouchableCard } from '@/components/ui/Card';
+import { Grid, GridCell } from '@/components/ui/Grid';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import { SPACING } from '@/constants/dimensions';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import { GAME_TYPES } from '@/lib/corpus/types';
-
-import { openWordPicker } from './routes';
 
 interface WordSetGamesProps {
   wordSetId: string;

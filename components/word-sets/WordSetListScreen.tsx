@@ -1,16 +1,16 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Grid, GridCell } from '@/components/hub/Grid';
+import { openWordSet } from '@/components/navigation/routes';
 import { Button } from '@/components/ui/Button';
+import { Grid, GridCell } from '@/components/ui/Grid';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { StateView } from '@/components/ui/StateView';
 import { useProgress } from '@/hooks/useProgress';
 
 import { CreateWordSetDialog } from './CreateWordSetDialog';
-import { openWordSet } from './routes';
 import { WordSetCard } from './WordSetCard';
 
 const MIN_CARD_WIDTH_DP = 288;

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionPanel } from '@/components/hub/ActionPanel';
+import { openFlipCards, openWordPicker } from '@/components/navigation/routes';
+import { ActionPanel } from '@/components/ui/ActionPanel';
 import { Button } from '@/components/ui/Button';
 import { ColumnPair } from '@/components/ui/ColumnPair';
 import { Screen } from '@/components/ui/Screen';
@@ -13,7 +14,6 @@ import { useCorpus } from '@/hooks/useProgress';
 import { getWordSetWords } from '@/lib/word-sets/word-set-rules';
 
 import { EmptyWordSetView } from './EmptyWordSetView';
-import { openFlipCards, openWordPicker } from './routes';
 import { WordSetGames } from './WordSetGames';
 import type { WordSetProps } from './WordSetGate';
 import { WordSetHeader } from './WordSetHeader';

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
-import { type SharedValue, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
+import { useSharedValue, withSpring, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { SHORT_DURATION_MS, STANDARD_DURATION_MS } from '@/constants/motion';
 import { useFeedback } from '@/hooks/useFeedback';
-import type { Point } from '@/lib/games/geometry';
+import type { Point } from '@/lib/geometry';
 
 /** The board items (cards, cells or eras) at the two ends of a drag. */
 export interface Drag {

@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 
-import type { Point } from '@/lib/games/geometry';
 import type { WordSearchAction } from '@/lib/games/wordsearch/definition';
 import { getCellsBetween } from '@/lib/games/wordsearch/grid';
 import { findCellIndex, getSelectionEndIndex } from '@/lib/games/wordsearch/selection';
+import type { Point } from '@/lib/geometry';
 
-import { type DragOrTaps, useDragOrTaps } from './useDragOrTaps';
+import { useDragOrTaps, type DragOrTaps } from './useDragOrTaps';
 
 export interface GridSelection extends DragOrTaps {
   /** The dragged line, or the tapped cell. Empty if nothing is selected. */

@@ -1,10 +1,9 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
+import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { useServices } from '@/hooks/useServices';
 import type { CameraPermission } from '@/services/camera/camera-service';
-
-import { useIsAppActive } from './useIsAppActive';
 
 /** `unavailable` means that the permission call was rejected. */
 type CameraAccessStatus = CameraPermission | 'checking' | 'unavailable';

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
-import { useHasElapsed } from './useHasElapsed';
+import { useHasElapsed } from '@/hooks/useHasElapsed';
+
 import type { TrackerResult } from './useHeadingTracker';
 import { useHunt } from './useHuntStore';
 

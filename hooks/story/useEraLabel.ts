@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/hooks/useLanguage';
+import { formatEraYears } from '@/lib/corpus/era-years';
 import { formatPercent } from '@/lib/progress/statistics';
-import { formatEraYears } from '@/lib/story/era-years';
 import type { EraStep } from '@/lib/story/story-progress';
 
 /** Returns the screen-reader label of an era's card: title, years, completion and status. */

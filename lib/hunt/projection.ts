@@ -1,3 +1,5 @@
+import type { Point, Size } from '@/lib/geometry';
+
 import { toDegrees, toRadians } from './angles';
 import { createPose, toUnitVector, type CameraPose, type Direction } from './camera-pose';
 import { invertRotation, rotateVector, X_AXIS } from './quaternion';
@@ -7,11 +9,6 @@ import { getCrossProduct, getDotProduct, type Vector3 } from './vector';
 const LONG_SIDE_FIELD_OF_VIEW_DEG = 65;
 /** Beyond this angle from the camera axis a card is outside even a square viewport. */
 const MAX_OFF_AXIS_DEG = 55;
-
-interface Viewport {
-  width: number;
-  height: number;
-}
 
 /**
  * The perspective image of a card that faces the user, as a chain of single-axis transforms. From
@@ -31,12 +28,12 @@ export interface CardProjection {
 }
 
 /** Returns the pinhole focal length in dp for a preview that fills `viewport`. */
-export function getFocalLength({ width, height }: Viewport): number {
+export function getFocalLength({ width, height }: Size): number {
   return Math.max(width, height) / 2 / Math.tan(toRadians(LONG_SIDE_FIELD_OF_VIEW_DEG / 2));
 }
 
 /** Returns the angle in degrees that the width of `viewport` spans. */
-export function getHorizontalFieldOfView(viewport: Viewport): number {
+export function getHorizontalFieldOfView(viewport: Size): number {
   return toDegrees(2 * Math.atan2(viewport.width / 2, getFocalLength(viewport)));
 }
 
@@ -87,11 +84,7 @@ export function projectCard(
 }
 
 /** Returns the offset of a card's centre from the viewport's centre, or zero if it is out of view. */
-export function getCardOffset(
-  direction: Direction,
-  pose: CameraPose,
-  focalLength: number,
-): { x: number; y: number } {
+export function getCardOffset(direction: Direction, pose: CameraPose, focalLength: number): Point {
   'worklet';
   const projection = projectCard(direction, pose, focalLength);
   return { x: projection?.translateX ?? 0, y: projection?.translateY ?? 0 };

@@ -30,7 +30,7 @@ export function findNextQuestId(
 }
 
 /** Moves an available chapter to `in_progress`. Any other status is left unchanged. */
-export function openChapter(
+export function startChapter(
   progress: Progress,
   corpus: CorpusIndex,
   chapterId: string,

@@ -4,7 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { GameType } from '@/lib/corpus/types';
-import { getFrameCenter, type Point } from '@/lib/games/geometry';
+import { getFrameCenter, type Point } from '@/lib/geometry';
 
 import { getHubGameUrl } from './game-url';
 import { fireLayout, waitUntilSettled } from './interactions';

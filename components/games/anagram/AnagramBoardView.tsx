@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BoardProps } from '@/components/games/board-props';
-import { SpellingLayout } from '@/components/games/letters/SpellingLayout';
+import { SpellingLayout } from '@/components/games/shared/letters/SpellingLayout';
 import type { ButtonProps } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useAnnouncement } from '@/hooks/useAnnouncement';

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { MeaningText } from '@/components/games/letters/MeaningText';
-import { type PromptSize, usePromptSize } from '@/components/games/letters/usePromptSize';
+import { MeaningText } from '@/components/games/shared/letters/MeaningText';
 import { AppText } from '@/components/ui/AppText';
 import { BarkPanel } from '@/components/ui/BarkPanel';
 import { EraEmblem } from '@/components/ui/EraEmblem';
 import { SPACING } from '@/constants/dimensions';
+import { usePromptSize, type PromptSize } from '@/hooks/games/usePromptSize';
 import type { Word } from '@/lib/corpus/types';
 
 interface AnagramPromptProps {

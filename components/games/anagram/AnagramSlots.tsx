@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CellTransition } from '@/components/games/letters/CellTransition';
-import { getCellFrame, type LetterLayout } from '@/components/games/letters/letter-grid';
-import { LetterBounce } from '@/components/games/letters/LetterBounce';
-import { LetterButton } from '@/components/games/letters/LetterButton';
-import { LetterTile, type LetterTileVariant } from '@/components/games/letters/LetterTile';
+import { CellTransition } from '@/components/games/shared/letters/CellTransition';
+import { getCellFrame, type LetterLayout } from '@/components/games/shared/letters/letter-grid';
+import { LetterBounce } from '@/components/games/shared/letters/LetterBounce';
+import { LetterButton } from '@/components/games/shared/letters/LetterButton';
+import { LetterTile, type LetterTileVariant } from '@/components/games/shared/letters/LetterTile';
 import { Shake } from '@/components/ui/motion/Shake';
-import { type AnagramBoard, findPlacement } from '@/lib/games/anagram';
+import { findPlacement, type AnagramBoard } from '@/lib/games/anagram';
 import { isBoardComplete } from '@/lib/games/board';
 
 interface AnagramSlotsProps {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CellTransition } from '@/components/games/letters/CellTransition';
-import { getCellFrame, type LetterLayout } from '@/components/games/letters/letter-grid';
-import { LetterButton } from '@/components/games/letters/LetterButton';
-import { LetterTile } from '@/components/games/letters/LetterTile';
-import { type AnagramBoard, isTilePlaced } from '@/lib/games/anagram';
+import { CellTransition } from '@/components/games/shared/letters/CellTransition';
+import { getCellFrame, type LetterLayout } from '@/components/games/shared/letters/letter-grid';
+import { LetterButton } from '@/components/games/shared/letters/LetterButton';
+import { LetterTile } from '@/components/games/shared/letters/LetterTile';
+import { isTilePlaced, type AnagramBoard } from '@/lib/games/anagram';
 
 interface AnagramTilesProps {
   board: AnagramBoard;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getCellFrame, type LetterGrid } from '@/components/games/letters/letter-grid';
+import { getCellFrame, type LetterGrid } from '@/components/games/shared/letters/letter-grid';
 import { RADIUS } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
 

@@ -1,6 +1,6 @@
-import { fitGrid, type LetterLayout } from '@/components/games/letters/letter-grid';
+import { fitGrid, type LetterLayout } from '@/components/games/shared/letters/letter-grid';
 import { SPACING } from '@/constants/dimensions';
-import type { Size } from '@/hooks/useMeasuredSize';
+import type { Size } from '@/lib/geometry';
 
 /** Slots may be narrower than keys, because a word is easier to read in one row. */
 const MIN_SLOT_PITCH_DP = 32;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BoardProps } from '@/components/games/board-props';
-import { BoardTitle } from '@/components/games/drag/BoardTitle';
-import { DragArea } from '@/components/games/drag/DragArea';
-import { NotePanel } from '@/components/games/drag/NotePanel';
+import { BoardTitle } from '@/components/games/shared/BoardTitle';
+import { DragArea } from '@/components/games/shared/DragArea';
+import { NotePanel } from '@/components/games/shared/NotePanel';
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/dimensions';
 import { useWindowClass } from '@/hooks/useWindowClass';

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import {
-  hasVerdict,
-  type ItemStatus,
-  STATUS_TEXT_COLORS,
-  useStatusStyles,
-} from '@/components/games/drag/item-status';
-import {
   fitMeaningFontSize,
   MEANING_LINE_HEIGHT_EM,
 } from '@/components/games/pairs/meaning-metrics';
+import {
+  hasVerdict,
+  STATUS_TEXT_COLORS,
+  useStatusStyles,
+  type ItemStatus,
+} from '@/components/games/shared/item-status';
 import { AppText } from '@/components/ui/AppText';
 import { Shake } from '@/components/ui/motion/Shake';
 import { Touchable } from '@/components/ui/Touchable';

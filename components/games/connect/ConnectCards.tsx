@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { BoardProps } from '@/components/games/board-props';
-import { getItemStatus } from '@/components/games/drag/item-status';
+import { getItemStatus } from '@/components/games/shared/item-status';
 import { useDragOrTaps } from '@/hooks/games/useDragOrTaps';
-import type { Size } from '@/hooks/useMeasuredSize';
 import { findAnswer } from '@/lib/games/board';
 import type { ConnectBoard, Connection } from '@/lib/games/connect';
-import { findFrameIndex, type Point } from '@/lib/games/geometry';
+import { findFrameIndex, type Point, type Size } from '@/lib/geometry';
 
-import { type CardLayout, getCardLayout } from './connect-layout';
+import { getCardLayout, type CardLayout } from './connect-layout';
 import { ConnectCard } from './ConnectCard';
 import { ConnectLines } from './ConnectLines';
 import { ConnectPort } from './ConnectPort';

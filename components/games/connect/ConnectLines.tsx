@@ -4,12 +4,11 @@ import Svg, { G, Path } from 'react-native-svg';
 
 import type { DragMotion } from '@/hooks/games/useBoardDrag';
 import { usePalette } from '@/hooks/useAppearance';
-import type { Size } from '@/hooks/useMeasuredSize';
 import { useCorpus } from '@/hooks/useProgress';
 import type { ConnectBoard } from '@/lib/games/connect';
-import type { Point } from '@/lib/games/geometry';
+import type { Point, Size } from '@/lib/geometry';
 
-import { type ConnectColumn, createCurvePath, getCardLayout } from './connect-layout';
+import { createCurvePath, getCardLayout, type ConnectColumn } from './connect-layout';
 import { CorrectionLines } from './CorrectionLines';
 import { DraggedLine } from './DraggedLine';
 

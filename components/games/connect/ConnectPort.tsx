@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { hasVerdict, type ItemStatus } from '@/components/games/drag/item-status';
-import { VerdictMark } from '@/components/games/drag/VerdictMark';
+import { hasVerdict, type ItemStatus } from '@/components/games/shared/item-status';
+import { VerdictMark } from '@/components/games/shared/VerdictMark';
 import { RADIUS } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
 import { useWindowClass } from '@/hooks/useWindowClass';
-import type { Point } from '@/lib/games/geometry';
+import type { Point } from '@/lib/geometry';
 
 interface ConnectPortProps {
   center: Point;

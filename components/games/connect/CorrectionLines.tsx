@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import Animated, {
   ReduceMotion,
   useAnimatedProps,
@@ -10,7 +10,7 @@ import { Path, type PathProps } from 'react-native-svg';
 
 import { STANDARD_DURATION_MS } from '@/constants/motion';
 import { useAppearance, usePalette } from '@/hooks/useAppearance';
-import { interpolatePoint, type Point } from '@/lib/games/geometry';
+import { interpolatePoint, type Point } from '@/lib/geometry';
 
 import { createCurvePath } from './connect-layout';
 

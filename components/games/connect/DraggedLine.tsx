@@ -4,7 +4,7 @@ import { Circle, Path } from 'react-native-svg';
 
 import type { DragMotion } from '@/hooks/games/useBoardDrag';
 import { usePalette } from '@/hooks/useAppearance';
-import { interpolatePoint, type Point } from '@/lib/games/geometry';
+import { interpolatePoint, type Point } from '@/lib/geometry';
 
 import { createCurvePath } from './connect-layout';
 

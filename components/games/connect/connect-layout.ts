@@ -1,8 +1,7 @@
 import { SPACING } from '@/constants/dimensions';
-import type { Size } from '@/hooks/useMeasuredSize';
 import type { Word } from '@/lib/corpus/types';
 import type { ConnectBoard } from '@/lib/games/connect';
-import { type Frame, getFrameCenter, getRowFrame, type Point } from '@/lib/games/geometry';
+import { getFrameCenter, getRowFrame, type Frame, type Point, type Size } from '@/lib/geometry';
 import { estimateWordWidthEm } from '@/lib/text/text-width';
 
 export type ConnectColumn = 'word' | 'meaning';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BoardProps } from '@/components/games/board-props';
-import { SpellingLayout } from '@/components/games/letters/SpellingLayout';
+import { SpellingLayout } from '@/components/games/shared/letters/SpellingLayout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { countMisses, type HangmanAction, type HangmanBoard } from '@/lib/games/hangman';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { LetterGrid } from '@/components/games/letters/letter-grid';
-import { LetterButton } from '@/components/games/letters/LetterButton';
-import { LetterTile, type LetterTileVariant } from '@/components/games/letters/LetterTile';
-import { getGuessStatus, type GuessStatus, type HangmanBoard } from '@/lib/games/hangman';
+import type { LetterGrid } from '@/components/games/shared/letters/letter-grid';
+import { LetterButton } from '@/components/games/shared/letters/LetterButton';
+import { LetterTile, type LetterTileVariant } from '@/components/games/shared/letters/LetterTile';
 import { isBoardComplete } from '@/lib/games/board';
+import { getGuessStatus, type GuessStatus, type HangmanBoard } from '@/lib/games/hangman';
 
 import { describeKey } from './hangman-labels';
 

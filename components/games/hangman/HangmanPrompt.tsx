@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MeaningText } from '@/components/games/letters/MeaningText';
-import { type PromptSize, usePromptSize } from '@/components/games/letters/usePromptSize';
+import { MeaningText } from '@/components/games/shared/letters/MeaningText';
 import { AppText } from '@/components/ui/AppText';
 import { BarkPanel } from '@/components/ui/BarkPanel';
 import { SPACING } from '@/constants/dimensions';
+import { usePromptSize, type PromptSize } from '@/hooks/games/usePromptSize';
 import type { Word } from '@/lib/corpus/types';
 import { MAX_MISS_COUNT } from '@/lib/games/hangman';
 

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CellTransition } from '@/components/games/letters/CellTransition';
-import { getCellFrame, type LetterLayout } from '@/components/games/letters/letter-grid';
-import { LetterBounce } from '@/components/games/letters/LetterBounce';
-import { LetterGlyph } from '@/components/games/letters/LetterGlyph';
+import { CellTransition } from '@/components/games/shared/letters/CellTransition';
+import { getCellFrame, type LetterLayout } from '@/components/games/shared/letters/letter-grid';
+import { LetterBounce } from '@/components/games/shared/letters/LetterBounce';
+import { LetterGlyph } from '@/components/games/shared/letters/LetterGlyph';
 import { Entrance } from '@/components/ui/motion/Entrance';
 import { Shake } from '@/components/ui/motion/Shake';
 import { EDGE_HEIGHT_DP, RADIUS } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
-import { countMisses, type HangmanBoard, isLetterGuessed } from '@/lib/games/hangman';
+import { countMisses, isLetterGuessed, type HangmanBoard } from '@/lib/games/hangman';
 import { normalizeLetters } from '@/lib/text/normalize';
 
 import { describeWord } from './hangman-labels';

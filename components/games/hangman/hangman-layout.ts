@@ -1,7 +1,7 @@
-import { fitGrid, type LetterLayout } from '@/components/games/letters/letter-grid';
+import { fitGrid, type LetterLayout } from '@/components/games/shared/letters/letter-grid';
 import { SPACING } from '@/constants/dimensions';
-import type { Size } from '@/hooks/useMeasuredSize';
 import type { HangmanBoard } from '@/lib/games/hangman';
+import type { Size } from '@/lib/geometry';
 
 const MIN_WORD_AREA_HEIGHT_DP = 58;
 const MAX_KEY_WIDTH_DP = 76;

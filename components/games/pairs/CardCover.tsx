@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { EDGE_HEIGHT_DP, RADIUS } from '@/constants/dimensions';
-import type { Size } from '@/hooks/useMeasuredSize';
+import type { Size } from '@/lib/geometry';
 
 interface CardCoverProps {
   size: Size;

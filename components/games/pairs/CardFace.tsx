@@ -4,11 +4,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   hasVerdict,
-  type ItemStatus,
   STATUS_TEXT_COLORS,
   useStatusStyles,
-} from '@/components/games/drag/item-status';
-import { VerdictMark } from '@/components/games/drag/VerdictMark';
+  type ItemStatus,
+} from '@/components/games/shared/item-status';
+import { VerdictMark } from '@/components/games/shared/VerdictMark';
 import { AppText } from '@/components/ui/AppText';
 import { Disc } from '@/components/ui/Disc';
 import { Entrance } from '@/components/ui/motion/Entrance';
@@ -17,10 +17,10 @@ import { Headword } from '@/components/word/Headword';
 import { EDGE_HEIGHT_DP, RADIUS, SPACING } from '@/constants/dimensions';
 import { usePalette } from '@/hooks/useAppearance';
 import { useLanguage } from '@/hooks/useLanguage';
-import type { Size } from '@/hooks/useMeasuredSize';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import type { Word } from '@/lib/corpus/types';
 import type { CardStatus, PairsCard } from '@/lib/games/pairs';
+import type { Size } from '@/lib/geometry';
 
 import { fitMeaningFontSize, MEANING_LINE_HEIGHT_EM } from './meaning-metrics';
 import { CARD_BORDER_DP, getCardPadding, getTextBoxSize } from './pairs-layout';

@@ -1,9 +1,9 @@
-import { type ReactElement, useEffect } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BoardProps } from '@/components/games/board-props';
-import { NotePanel } from '@/components/games/drag/NotePanel';
+import { NotePanel } from '@/components/games/shared/NotePanel';
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/dimensions';
 import { useAnnouncement } from '@/hooks/useAnnouncement';

@@ -4,8 +4,8 @@ import { useWindowDimensions } from 'react-native';
 
 import { Entrance } from '@/components/ui/motion/Entrance';
 import { useLanguage } from '@/hooks/useLanguage';
-import type { Size } from '@/hooks/useMeasuredSize';
 import { getCardStatus, type PairsBoard } from '@/lib/games/pairs';
+import type { Size } from '@/lib/geometry';
 
 import { describeCard } from './describe-card';
 import { chooseColumnCount, computePairsLayout } from './pairs-layout';

@@ -1,4 +1,4 @@
-import type { Size } from '@/hooks/useMeasuredSize';
+import type { Size } from '@/lib/geometry';
 
 export const MEANING_LINE_HEIGHT_EM = 1.2;
 

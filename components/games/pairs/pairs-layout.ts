@@ -1,6 +1,6 @@
 import { EDGE_HEIGHT_DP, SPACING } from '@/constants/dimensions';
-import type { Size } from '@/hooks/useMeasuredSize';
 import type { Language, Word } from '@/lib/corpus/types';
+import type { Size } from '@/lib/geometry';
 import { estimateWordWidthEm } from '@/lib/text/text-width';
 
 import { estimateMinWidthEm } from './meaning-metrics';

@@ -1,8 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { ResultView } from '@/components/games/result/ResultView';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/games/useSession';
 import type { SessionRequest } from '@/lib/games/word-selection';
 import type { SessionStore } from '@/store/session-store';
 

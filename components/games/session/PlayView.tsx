@@ -7,7 +7,7 @@ import { LeaveGuard } from '@/components/navigation/LeaveGuard';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Entrance } from '@/components/ui/motion/Entrance';
 import { Screen } from '@/components/ui/Screen';
-import { useOutcomeFeedback } from '@/hooks/useOutcomeFeedback';
+import { useOutcomeFeedback } from '@/hooks/games/useOutcomeFeedback';
 import { isBoardComplete } from '@/lib/games/board';
 import type { SessionStore } from '@/store/session-store';
 

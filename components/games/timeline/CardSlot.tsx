@@ -8,7 +8,7 @@ import { Entrance } from '@/components/ui/motion/Entrance';
 import { RADIUS, SPACING } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
 import type { EraId } from '@/lib/corpus/types';
-import type { Frame } from '@/lib/games/geometry';
+import type { Frame } from '@/lib/geometry';
 
 import { EraCaption } from './EraCaption';
 

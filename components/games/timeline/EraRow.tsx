@@ -2,8 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { hasVerdict, type ItemStatus, useStatusStyles } from '@/components/games/drag/item-status';
-import { VerdictMark } from '@/components/games/drag/VerdictMark';
+import {
+  hasVerdict,
+  useStatusStyles,
+  type ItemStatus,
+} from '@/components/games/shared/item-status';
+import { VerdictMark } from '@/components/games/shared/VerdictMark';
 import { Disc } from '@/components/ui/Disc';
 import { EraIllustration } from '@/components/ui/EraIllustration';
 import { Shake } from '@/components/ui/motion/Shake';
@@ -13,7 +17,7 @@ import { usePalette } from '@/hooks/useAppearance';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useCorpus } from '@/hooks/useProgress';
 import { ERA_IDS, type EraId } from '@/lib/corpus/types';
-import type { Frame } from '@/lib/games/geometry';
+import type { Frame } from '@/lib/geometry';
 
 import { EraCaption } from './EraCaption';
 import { ERA_GAP_DP } from './timeline-layout';

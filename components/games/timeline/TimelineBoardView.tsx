@@ -4,15 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { BoardProps } from '@/components/games/board-props';
-import { BoardTitle } from '@/components/games/drag/BoardTitle';
-import { DragArea } from '@/components/games/drag/DragArea';
-import type { ItemStatus } from '@/components/games/drag/item-status';
+import { BoardTitle } from '@/components/games/shared/BoardTitle';
+import { DragArea } from '@/components/games/shared/DragArea';
+import type { ItemStatus } from '@/components/games/shared/item-status';
 import { useBoardDrag } from '@/hooks/games/useBoardDrag';
-import type { Size } from '@/hooks/useMeasuredSize';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import { ERA_IDS, type EraId } from '@/lib/corpus/types';
-import { findFrameIndex, getFrameCenter, type Point } from '@/lib/games/geometry';
 import type { TimelineAction, TimelineBoard } from '@/lib/games/timeline';
+import { findFrameIndex, getFrameCenter, type Point, type Size } from '@/lib/geometry';
 
 import { CardSlot } from './CardSlot';
 import { EraRow } from './EraRow';

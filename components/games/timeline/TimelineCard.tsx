@@ -1,5 +1,5 @@
 import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
-import { type ReactElement, useEffect } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -15,7 +15,7 @@ import { usePalette } from '@/hooks/useAppearance';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import type { Word } from '@/lib/corpus/types';
-import { type Frame, getFrameCenter, interpolatePoint, type Point } from '@/lib/games/geometry';
+import { getFrameCenter, interpolatePoint, type Frame, type Point } from '@/lib/geometry';
 
 interface TimelineCardProps {
   word: Word;

@@ -1,8 +1,7 @@
 import { SPACING } from '@/constants/dimensions';
-import type { Size } from '@/hooks/useMeasuredSize';
 import type { WindowClass } from '@/hooks/useWindowClass';
 import { ERA_IDS, type EraId } from '@/lib/corpus/types';
-import { type Frame, getRowFrame } from '@/lib/games/geometry';
+import { getRowFrame, type Frame, type Size } from '@/lib/geometry';
 
 export interface TimelineLayout {
   titleFrame: Frame;

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   hasVerdict,
-  type ItemStatus,
   STATUS_TEXT_COLORS,
   useStatusStyles,
-} from '@/components/games/drag/item-status';
-import { VerdictMark } from '@/components/games/drag/VerdictMark';
+  type ItemStatus,
+} from '@/components/games/shared/item-status';
+import { VerdictMark } from '@/components/games/shared/VerdictMark';
 import { AppText } from '@/components/ui/AppText';
 import { Headword } from '@/components/word/Headword';
 import { RADIUS, SPACING } from '@/constants/dimensions';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getItemStatus } from '@/components/games/drag/item-status';
+import { getItemStatus } from '@/components/games/shared/item-status';
 import { SPACING } from '@/constants/dimensions';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useWindowClass } from '@/hooks/useWindowClass';

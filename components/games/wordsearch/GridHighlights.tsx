@@ -7,9 +7,9 @@ import { RADIUS } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
 import type { GridSelection } from '@/hooks/games/useGridSelection';
 import { usePalette } from '@/hooks/useAppearance';
-import { interpolatePoint } from '@/lib/games/geometry';
 import type { WordSearchBoard } from '@/lib/games/wordsearch/definition';
 import { getCellCenter, snapSelectionEnd } from '@/lib/games/wordsearch/selection';
+import { interpolatePoint } from '@/lib/geometry';
 
 import { getCapsuleStyle } from './wordsearch-layout';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { BoardTitle } from '@/components/games/drag/BoardTitle';
-import { NotePanel } from '@/components/games/drag/NotePanel';
+import { BoardTitle } from '@/components/games/shared/BoardTitle';
+import { NotePanel } from '@/components/games/shared/NotePanel';
 import { AppText } from '@/components/ui/AppText';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import type { RoundAnswer } from '@/lib/games/types';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { BoardProps } from '@/components/games/board-props';
-import { DragArea } from '@/components/games/drag/DragArea';
+import { DragArea } from '@/components/games/shared/DragArea';
 import { MAX_READING_WIDTH_DP } from '@/constants/dimensions';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import type { WordSearchAction, WordSearchBoard } from '@/lib/games/wordsearch/definition';

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import type { BoardProps } from '@/components/games/board-props';
 import { SPACING } from '@/constants/dimensions';
 import { useGridSelection } from '@/hooks/games/useGridSelection';
-import type { Size } from '@/hooks/useMeasuredSize';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import type { WordSearchAction, WordSearchBoard } from '@/lib/games/wordsearch/definition';
 import { readCells } from '@/lib/games/wordsearch/grid';
+import type { Size } from '@/lib/geometry';
 
 import { ClueList } from './ClueList';
 import { LetterGrid } from './LetterGrid';

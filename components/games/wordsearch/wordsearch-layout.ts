@@ -1,8 +1,7 @@
 import type { ViewStyle } from 'react-native';
 
-import type { Size } from '@/hooks/useMeasuredSize';
 import type { WindowClass } from '@/hooks/useWindowClass';
-import { interpolatePoint, type Point } from '@/lib/games/geometry';
+import { interpolatePoint, type Point, type Size } from '@/lib/geometry';
 
 /** Border and padding between the edge of the grid's card and its cells. */
 export const GRID_INSET_DP = 3;

@@ -1,13 +1,13 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { ChipRow } from '@/components/hub/ChipRow';
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { useFilterLabels } from '@/hooks/hub/useFilterLabels';
 import type { FilterKey } from '@/lib/games/filter-widening';
 
 import type { FilterProps } from './filter-props';
-import { type ChoiceKey, FilterSheet } from './FilterSheet';
+import { FilterSheet, type ChoiceKey } from './FilterSheet';
 
 /** One chip per filter key. A chip either toggles its key or opens a sheet of values. */
 export function FilterChips({ filter, onChange }: FilterProps): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RadioRow } from '@/components/ui/RadioRow';
-import { usePoolContext } from '@/hooks/hub/usePoolContext';
+import { usePoolContext } from '@/hooks/usePoolContext';
 import { filterWords } from '@/lib/games/word-filter';
 
 import type { FilterProps } from './filter-props';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openWordSetList } from '@/components/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/overlay/Sheet';
-import { openWordSetList } from '@/components/word-sets/routes';
 
 import type { FilterProps } from './filter-props';
 import { ChapterOptions, DifficultyOptions, EraOptions, WordSetOptions } from './option-lists';

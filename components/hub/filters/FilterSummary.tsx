@@ -7,8 +7,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_TARGET_DP, SPACING } from '@/constants/dimensions';
-import { usePoolContext } from '@/hooks/hub/usePoolContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { usePoolContext } from '@/hooks/usePoolContext';
 import { getActiveFilterKeys } from '@/lib/games/filter-widening';
 import { filterWords } from '@/lib/games/word-filter';
 

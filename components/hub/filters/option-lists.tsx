@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { EraEmblem } from '@/components/ui/EraEmblem';
 import { EraIllustration } from '@/components/ui/EraIllustration';
-import { WordSetEmblem } from '@/components/word-sets/WordSetEmblem';
+import { WordSetEmblem } from '@/components/word/WordSetEmblem';
 import { RADIUS, SPACING } from '@/constants/dimensions';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useCorpus, useProgress } from '@/hooks/useProgress';

@@ -1,13 +1,13 @@
-import { type ReactElement, useEffect } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { WordMeaningSheet } from '@/components/word/WordMeaningSheet';
 import { LONG_DURATION_MS } from '@/constants/motion';
-import { useHasElapsed } from '@/hooks/hunt/useHasElapsed';
 import { useHunt } from '@/hooks/hunt/useHuntStore';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useHasElapsed } from '@/hooks/useHasElapsed';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useCorpus } from '@/hooks/useProgress';
 import { XP_REWARDS } from '@/lib/progress/xp';

@@ -8,7 +8,7 @@ import { LeaveGuard } from '@/components/navigation/LeaveGuard';
 import { PALETTES } from '@/constants/palette';
 import { useHeadingTracker } from '@/hooks/hunt/useHeadingTracker';
 import { useHunt } from '@/hooks/hunt/useHuntStore';
-import { useIsAppActive } from '@/hooks/hunt/useIsAppActive';
+import { useIsAppActive } from '@/hooks/useIsAppActive';
 
 import { CameraGate } from './CameraGate';
 import { FoundWordSheet } from './FoundWordSheet';

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { TrackerResult } from '@/hooks/hunt/useHeadingTracker';
 import { useHunt } from '@/hooks/hunt/useHuntStore';
-import { useIsScreenReaderEnabled } from '@/hooks/hunt/useIsScreenReaderEnabled';
-import { type TrackingMode, useSensorTracking } from '@/hooks/hunt/useSensorTracking';
+import { useSensorTracking, type TrackingMode } from '@/hooks/hunt/useSensorTracking';
 import { useSharedPose } from '@/hooks/hunt/useSharedPose';
 import { useSpokenDirections } from '@/hooks/hunt/useSpokenDirections';
+import { useIsScreenReaderEnabled } from '@/hooks/useIsScreenReaderEnabled';
 
 import { Hud } from './Hud';
 import { HudLabel } from './HudLabel';

@@ -3,19 +3,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { GAME_ICONS } from '@/components/games/game-icons';
-import { openGame } from '@/components/navigation/routes';
-import { replaceChapter } from '@/components/story/story-routes';
+import { GAME_ICONS } from '@/components/game-launcher/game-icons';
+import { openGame, replaceChapter } from '@/components/navigation/routes';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/dimensions';
 import { useChapterStatus } from '@/hooks/story/useChapterStatus';
 import { useQuestSteps } from '@/hooks/story/useQuestSteps';
-import { useReturnToEraMap } from '@/hooks/story/useReturnToEraMap';
 import { useUnlockHint } from '@/hooks/story/useUnlockHint';
 import { usePalette } from '@/hooks/useAppearance';
 import { useCorpus } from '@/hooks/useProgress';
+import { useReturnToEraMap } from '@/hooks/useReturnToEraMap';
 import type { Chapter } from '@/lib/corpus/types';
 import { findNextChapter } from '@/lib/story/story-order';
 

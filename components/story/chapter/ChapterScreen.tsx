@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,7 +11,7 @@ import { useChapterStatus } from '@/hooks/story/useChapterStatus';
 import { useIsReadable } from '@/hooks/story/useIsReadable';
 import { useCommitChange, useCorpus } from '@/hooks/useProgress';
 import type { Word } from '@/lib/corpus/types';
-import { openChapter } from '@/lib/progress/chapter-rules';
+import { startChapter } from '@/lib/progress/chapter-rules';
 
 import { ChapterPage } from './ChapterPage';
 
@@ -31,11 +31,11 @@ export function ChapterScreen({ chapterId }: ChapterScreenProps): ReactElement {
 
   useEffect(() => {
     if (status === 'available') {
-      void commitChange((progress) => openChapter(progress, corpus, chapterId));
+      void commitChange((progress) => startChapter(progress, corpus, chapterId));
     }
   }, [status, commitChange, corpus, chapterId]);
 
-  function showWordDetail(word: Word): void {
+  function openWordDetail(word: Word): void {
     setSelectedWord(null);
     openWord(word.id);
   }
@@ -55,7 +55,7 @@ export function ChapterScreen({ chapterId }: ChapterScreenProps): ReactElement {
             <Button
               label={t('story.chapter.wordDetail')}
               variant="secondary"
-              onPress={() => showWordDetail(selectedWord)}
+              onPress={() => openWordDetail(selectedWord)}
             />
           }
         />

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { GAME_ICONS } from '@/components/games/game-icons';
+import { GAME_ICONS } from '@/components/game-launcher/game-icons';
 import { openGame } from '@/components/navigation/routes';
-import { Section } from '@/components/story/Section';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Disc } from '@/components/ui/Disc';
+import { Section } from '@/components/ui/Section';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/dimensions';
 import type { ColorToken } from '@/constants/palette';

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Section } from '@/components/story/Section';
 import { AppText } from '@/components/ui/AppText';
 import { TouchableCard } from '@/components/ui/Card';
 import { Pictogram } from '@/components/ui/Pictogram';
+import { Section } from '@/components/ui/Section';
 import { Headword } from '@/components/word/Headword';
 import { SPACING } from '@/constants/dimensions';
 import { usePalette } from '@/hooks/useAppearance';

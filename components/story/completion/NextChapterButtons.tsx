@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { replaceChapter } from '@/components/story/story-routes';
+import { replaceChapter } from '@/components/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/dimensions';
-import { useReturnToEraMap } from '@/hooks/story/useReturnToEraMap';
+import { useReturnToEraMap } from '@/hooks/useReturnToEraMap';
 
 interface NextChapterButtonsProps {
   nextChapterId: string;

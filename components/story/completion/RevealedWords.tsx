@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { openWord } from '@/components/navigation/routes';
-import { Section } from '@/components/story/Section';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Entrance } from '@/components/ui/motion/Entrance';
 import { Pictogram } from '@/components/ui/Pictogram';
+import { Section } from '@/components/ui/Section';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/dimensions';
 import { LONG_DURATION_MS } from '@/constants/motion';

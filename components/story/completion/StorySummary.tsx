@@ -10,9 +10,9 @@ import { BarkPanel } from '@/components/ui/BarkPanel';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Pictogram } from '@/components/ui/Pictogram';
 import { SPACING } from '@/constants/dimensions';
-import { useReturnToEraMap } from '@/hooks/story/useReturnToEraMap';
 import { usePalette } from '@/hooks/useAppearance';
 import { useCorpus } from '@/hooks/useProgress';
+import { useReturnToEraMap } from '@/hooks/useReturnToEraMap';
 
 import { TotalTiles } from './TotalTiles';
 

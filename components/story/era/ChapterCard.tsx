@@ -1,10 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { openChapter } from '@/components/navigation/routes';
 import { LockedSheet } from '@/components/story/LockedSheet';
 import { StatusIcon } from '@/components/story/StatusIcon';
-import { showChapter } from '@/components/story/story-routes';
 import { AppText } from '@/components/ui/AppText';
 import { TouchableCard } from '@/components/ui/Card';
 import { Disc } from '@/components/ui/Disc';
@@ -65,7 +65,7 @@ export function ChapterCard({ chapter }: ChapterCardProps): ReactElement {
     <>
       <TouchableCard
         aria-label={[numberText, title, statusText, ...details].join(', ')}
-        onPress={() => (isReadable ? showChapter(chapter.id) : setIsSheetOpen(true))}
+        onPress={() => (isReadable ? openChapter(chapter.id) : setIsSheetOpen(true))}
         style={[styles.card, isTablet && styles.tabletCard, currentQuest && styles.currentCard]}
       >
         {hasEmblem && emblem}

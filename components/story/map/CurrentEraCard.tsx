@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { openChapter, openEra } from '@/components/navigation/routes';
 import { ChapterLabel } from '@/components/story/ChapterLabel';
 import { EraHeading } from '@/components/story/EraHeading';
 import { EraProgressBar } from '@/components/story/EraProgressBar';
-import { showChapter, showEra } from '@/components/story/story-routes';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -43,7 +43,7 @@ export function CurrentEraCard({ chapter }: CurrentEraCardProps): ReactElement {
       <Touchable
         aria-label={`${label}. ${t('story.map.allChapters')}`}
         pressedScale={1}
-        onPress={() => showEra(era.id)}
+        onPress={() => openEra(era.id)}
         style={isLandscape ? landscapePictureStyle : styles.picture}
       >
         <EraIllustration eraId={era.id} style={StyleSheet.absoluteFill} />
@@ -65,7 +65,7 @@ export function CurrentEraCard({ chapter }: CurrentEraCardProps): ReactElement {
         />
         <Button
           label={t(isStoryStarted ? 'story.map.continue' : 'story.map.start')}
-          onPress={() => showChapter(chapter.id)}
+          onPress={() => openChapter(chapter.id)}
           style={styles.button}
         />
       </View>

@@ -1,9 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { openEra } from '@/components/navigation/routes';
 import { LockedSheet } from '@/components/story/LockedSheet';
 import { StatusIcon } from '@/components/story/StatusIcon';
-import { showEra } from '@/components/story/story-routes';
 import { AppText } from '@/components/ui/AppText';
 import { TouchableCard } from '@/components/ui/Card';
 import { EraIllustration, ILLUSTRATION_ASPECT_RATIO } from '@/components/ui/EraIllustration';
@@ -13,8 +13,8 @@ import { useEraLabel } from '@/hooks/story/useEraLabel';
 import { useIsReadable } from '@/hooks/story/useIsReadable';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useWindowClass } from '@/hooks/useWindowClass';
+import { formatEraYears } from '@/lib/corpus/era-years';
 import { formatPercent } from '@/lib/progress/statistics';
-import { formatEraYears } from '@/lib/story/era-years';
 import type { EraStep } from '@/lib/story/story-progress';
 
 interface EraCardProps {
@@ -39,7 +39,7 @@ export function EraCard({ step }: EraCardProps): ReactElement {
     <>
       <TouchableCard
         aria-label={label}
-        onPress={() => (isReadable ? showEra(era.id) : setIsSheetOpen(true))}
+        onPress={() => (isReadable ? openEra(era.id) : setIsSheetOpen(true))}
         style={[styles.card, isRow && styles.row, status === 'current' && styles.currentCard]}
       >
         <EraIllustration

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type TextStyle, View } from 'react-native';
+import { StyleSheet, View, type TextStyle } from 'react-native';
 
 import { AppText, type AppTextProps } from '@/components/ui/AppText';
 import { BarkPanel } from '@/components/ui/BarkPanel';
@@ -9,9 +9,9 @@ import { Pictogram } from '@/components/ui/Pictogram';
 import { RADIUS, SPACING } from '@/constants/dimensions';
 import { usePalette } from '@/hooks/useAppearance';
 import { useLanguage } from '@/hooks/useLanguage';
-import type { Size } from '@/hooks/useMeasuredSize';
 import { useCorpus } from '@/hooks/useProgress';
 import type { Word } from '@/lib/corpus/types';
+import type { Size } from '@/lib/geometry';
 import { addStressMark } from '@/lib/text/stress';
 import { transliterateWord } from '@/lib/text/transliterate';
 import { CARD_LINE_HEIGHT_EM, fitFontSize } from '@/lib/word-sets/card-font-size';

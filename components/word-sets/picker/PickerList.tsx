@@ -1,8 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, type ReactElement, useEffect, useRef } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { getColumnCount } from '@/components/hub/Grid';
+import { getColumnCount } from '@/components/ui/Grid';
 import { CheckboxMark } from '@/components/word-sets/CheckboxMark';
 import { WordRow } from '@/components/word/WordRow';
 import { RADIUS, SPACING } from '@/constants/dimensions';

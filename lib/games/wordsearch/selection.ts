@@ -1,6 +1,6 @@
 // These functions run on the UI thread. Points are in cell units, from the grid's top left corner.
 
-import type { Point } from '@/lib/games/geometry';
+import type { Point } from '@/lib/geometry';
 
 interface Projection {
   stepX: number;

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { interpolatePoint, type Point } from '@/lib/games/geometry';
+import { interpolatePoint, type Point } from '@/lib/geometry';
 
 const MOVE_FRACTIONS = [0.25, 0.5, 0.75, 1];
 /** A finger that lifts while moving starts a fling, and Chromium drops the tap that ends a fling. */

@@ -1,5 +1,5 @@
 import { applyChange } from '@/lib/progress/apply-change';
-import { getChapterStatus, openChapter } from '@/lib/progress/chapter-rules';
+import { getChapterStatus, startChapter } from '@/lib/progress/chapter-rules';
 import { createProgress } from '@/test/support/selection-context';
 import { corpus } from '@/test/support/shipped-corpus';
 
@@ -37,7 +37,7 @@ test.each([
   ['a locked', createProgress(), secondChapter, 'locked'],
   ['a done', finishQuests(firstChapter.questIds), firstChapter, 'done'],
 ])('opening %s chapter gives the expected status', (_name, progress, chapter, expectedStatus) => {
-  const opened = applyChange(progress, openChapter(progress, corpus, chapter.id));
+  const opened = applyChange(progress, startChapter(progress, corpus, chapter.id));
 
   expect(getStatus(opened, chapter)).toBe(expectedStatus);
 });

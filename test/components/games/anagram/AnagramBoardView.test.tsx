@@ -1,13 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { startSpellingRound } from '@/test/components/games/shared/letters/start-spelling-round';
 import { getHubGameUrl } from '@/test/support/game-url';
 import { getTextContent, pressButton, pressElement } from '@/test/support/interactions';
 import { playAnagramBoard } from '@/test/support/players/anagram-player';
 import { pressLetters } from '@/test/support/players/spelling-board';
 import { createTestServices, renderApp } from '@/test/support/render-app';
-
-import { startSpellingRound } from '../letters/start-spelling-round';
 
 function getSlotText() {
   return screen

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { startSpellingRound } from '@/test/components/games/shared/letters/start-spelling-round';
 import { getHubGameUrl } from '@/test/support/game-url';
 import { getTextContent, pressButton } from '@/test/support/interactions';
 import { playHangmanBoard } from '@/test/support/players/hangman-player';
 import { pressLetters } from '@/test/support/players/spelling-board';
 import { createTestServices, renderApp } from '@/test/support/render-app';
-
-import { startSpellingRound } from '../letters/start-spelling-round';
 
 test('guessing и shows и and no other letter, not even й', async () => {
   await startSpellingRound('hangman', 'вещий');

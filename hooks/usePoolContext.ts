@@ -1,6 +1,7 @@
-import { useCorpus, useProgress } from '@/hooks/useProgress';
-import { useWindowClass } from '@/hooks/useWindowClass';
 import type { PoolContext } from '@/lib/games/word-pool';
+
+import { useCorpus, useProgress } from './useProgress';
+import { useWindowClass } from './useWindowClass';
 
 /** Returns the current argument for `getWordPool`. Re-renders on every progress change. */
 export function usePoolContext(): PoolContext {

@@ -1,6 +1,5 @@
 import { MIN_TOUCH_TARGET_DP } from '@/constants/dimensions';
-import type { Size } from '@/hooks/useMeasuredSize';
-import type { Frame } from '@/lib/games/geometry';
+import type { Frame, Size } from '@/lib/geometry';
 
 interface GridOptions {
   cellCount: number;

@@ -1,8 +1,9 @@
 import { Stack } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { type Size, useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import type { Size } from '@/lib/geometry';
 
 interface DragAreaProps {
   style?: StyleProp<ViewStyle>;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { openGame } from '@/components/navigation/routes';
-import { usePoolContext } from '@/hooks/hub/usePoolContext';
+import { usePoolContext } from '@/hooks/usePoolContext';
 import type { GameType } from '@/lib/corpus/types';
 import type { WordFilter } from '@/lib/games/word-filter';
 import { getWordPool, hasEnoughWords } from '@/lib/games/word-pool';

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { EraIllustration } from '@/components/ui/EraIllustration';
 import { SPACING } from '@/constants/dimensions';
 import type { EraId } from '@/lib/corpus/types';
+
+import { Card } from './Card';
+import { EraIllustration } from './EraIllustration';
 
 interface IllustratedCardProps extends ViewProps {
   eraId: EraId;

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { useServices } from '@/hooks/useServices';
+import { useServices } from './useServices';
 
 /** Tracks whether VoiceOver or TalkBack is on. */
 export function useIsScreenReaderEnabled(): boolean {

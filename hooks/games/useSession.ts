@@ -1,11 +1,10 @@
 import { useEffect, useState } from 'react';
 
+import { useProgressStore } from '@/hooks/useProgress';
+import { useServices } from '@/hooks/useServices';
+import { useWindowClass } from '@/hooks/useWindowClass';
 import type { SessionRequest } from '@/lib/games/word-selection';
 import { createSessionStore, type SessionStore } from '@/store/session-store';
-
-import { useProgressStore } from './useProgress';
-import { useServices } from './useServices';
-import { useWindowClass } from './useWindowClass';
 
 /**
  * Starts one session that lasts as long as the calling component, so rotation and theme changes

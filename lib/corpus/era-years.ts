@@ -1,4 +1,4 @@
-import type { Era } from '@/lib/corpus/types';
+import type { Era } from './types';
 
 export function formatEraYears({ startYear, endYear }: Era): string {
   return `${startYear}–${endYear}`;

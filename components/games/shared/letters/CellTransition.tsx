@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
@@ -10,7 +10,7 @@ import Animated, {
 
 import { STANDARD_DURATION_MS } from '@/constants/motion';
 import { useAppearance } from '@/hooks/useAppearance';
-import { type Frame, getFrameCenter } from '@/lib/games/geometry';
+import { getFrameCenter, type Frame } from '@/lib/geometry';
 
 interface CellTransitionProps {
   source: Frame;

@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/dimensions';
-import { type Size, useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useWindowClass } from '@/hooks/useWindowClass';
+import type { Size } from '@/lib/geometry';
 
 interface SpellingLayoutProps {
   /** Scrolls if large text makes it overflow. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { EDGE_HEIGHT_DP, RADIUS } from '@/constants/dimensions';
 import type { ColorToken } from '@/constants/palette';
 import { createStyleHook } from '@/hooks/create-style-hook';
-import type { Size } from '@/hooks/useMeasuredSize';
+import type { Size } from '@/lib/geometry';
 
 import { LetterGlyph } from './LetterGlyph';
 

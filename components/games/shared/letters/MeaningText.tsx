@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { usePromptSize } from '@/hooks/games/usePromptSize';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { Word } from '@/lib/corpus/types';
-
-import { usePromptSize } from './usePromptSize';
 
 interface MeaningTextProps {
   word: Word;

@@ -5,12 +5,15 @@ export interface Point {
   y: number;
 }
 
-/** A rectangle in board coordinates. It is also the style of an absolutely positioned view. */
-export interface Frame {
-  left: number;
-  top: number;
+export interface Size {
   width: number;
   height: number;
+}
+
+/** A rectangle in board coordinates. It is also the style of an absolutely positioned view. */
+export interface Frame extends Size {
+  left: number;
+  top: number;
 }
 
 export function getFrameCenter({ left, top, width, height }: Frame): Point {

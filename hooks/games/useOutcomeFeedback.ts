@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useLanguage } from '@/hooks/useLanguage';
 import type { RoundOutcome } from '@/lib/games/session-summary';
-
-import { useAnnouncement } from './useAnnouncement';
-import { useFeedback } from './useFeedback';
-import { useLanguage } from './useLanguage';
 
 /** Marks each new `outcome` with a sound, a haptic and a screen-reader announcement. */
 export function useOutcomeFeedback(outcome: RoundOutcome | undefined): void {

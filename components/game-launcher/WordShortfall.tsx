@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { EraEmblem } from '@/components/ui/EraEmblem';
 import { RADIUS } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
-import { usePoolContext } from '@/hooks/hub/usePoolContext';
+import { usePoolContext } from '@/hooks/usePoolContext';
 import type { GameType } from '@/lib/corpus/types';
 import { GAME_DEFINITIONS } from '@/lib/games/definitions';
 import { takeDistinctWords } from '@/lib/games/synonyms';

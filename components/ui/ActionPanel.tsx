@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { BarkPanel } from '@/components/ui/BarkPanel';
-import { Button, type ButtonProps } from '@/components/ui/Button';
-import { Pictogram } from '@/components/ui/Pictogram';
 import { MIN_TOUCH_TARGET_DP, SPACING } from '@/constants/dimensions';
 import { usePalette } from '@/hooks/useAppearance';
 import { useWindowClass } from '@/hooks/useWindowClass';
+
+import { AppText } from './AppText';
+import { BarkPanel } from './BarkPanel';
+import { Button, type ButtonProps } from './Button';
+import { Pictogram } from './Pictogram';
 
 interface ActionPanelProps {
   pictogram: string;

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { computeAnagramLayout } from '@/components/games/anagram/anagram-layout';
 import { computeHangmanLayout } from '@/components/games/hangman/hangman-layout';
-import { getCellFrame } from '@/components/games/letters/letter-grid';
+import { getCellFrame } from '@/components/games/shared/letters/letter-grid';
 import { hangmanDefinition } from '@/lib/games/hangman';
 import { getBoardHistory } from '@/test/support/board-history';
 import { corpus } from '@/test/support/shipped-corpus';
