@@ -28,7 +28,7 @@ export function LetterCard({ letter }: LetterCardProps): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <BarkPanel style={styles.specimen}>
+        <BarkPanel style={styles.glyphPanel}>
           <AppText variant="display" color="error" allowFontScaling={false}>
             {glyph.toUpperCase() + glyph}
           </AppText>
@@ -67,7 +67,12 @@ export function LetterCard({ letter }: LetterCardProps): ReactElement {
 const useStyles = createStyleHook((palette) => ({
   card: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.md },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
-  specimen: { width: 92, alignItems: 'center', paddingHorizontal: 0, paddingVertical: SPACING.sm },
+  glyphPanel: {
+    width: 92,
+    alignItems: 'center',
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.sm,
+  },
   titles: { flexGrow: 1, maxWidth: '100%' },
   example: {
     flexDirection: 'row',

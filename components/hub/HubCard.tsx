@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { HubArtwork, type ArtworkName } from '@/components/game-launcher/artwork/HubArtwork';
+import { GameArtwork, type ArtworkName } from '@/components/game-launcher/artwork/GameArtwork';
 import { AppText } from '@/components/ui/AppText';
 import { TouchableCard } from '@/components/ui/Card';
 import { SPACING } from '@/constants/dimensions';
@@ -36,7 +36,7 @@ export function HubCard({
       onPress={onPress}
       style={[styles.card, isHorizontal && styles.horizontalCard]}
     >
-      <HubArtwork name={name} style={isHorizontal ? styles.sideArtwork : topArtworkStyle} />
+      <GameArtwork name={name} style={isHorizontal ? styles.sideArtwork : topArtworkStyle} />
       <View
         style={[styles.texts, isTablet && styles.tabletTexts, isHorizontal && styles.sideTexts]}
       >

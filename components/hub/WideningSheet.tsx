@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { WordShortfall } from '@/components/game-launcher/WordShortfall';
+import { WordRequirement } from '@/components/game-launcher/WordRequirement';
 import { ActionPanel } from '@/components/ui/ActionPanel';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/overlay/Sheet';
@@ -37,7 +37,7 @@ export function WideningSheet({
       onClose={onClose}
       footer={<Button label={t('hub.widening.action')} onPress={() => onAccept(widening.filter)} />}
     >
-      <WordShortfall gameType={gameType} filter={filter} />
+      <WordRequirement gameType={gameType} filter={filter} />
       <ActionPanel
         pictogram="scroll-unfurled"
         title={t('hub.widening.title', {

@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDictionaryMode } from '@/hooks/museum/useDictionaryMode';
-import type { Exhibit } from '@/lib/museum/exhibits';
+import type { MuseumEntry } from '@/lib/museum/entries';
 
 import { MuseumNotice } from './MuseumNotice';
 
 interface CollectionNoticeProps {
-  exhibits: readonly Exhibit[];
+  entries: readonly MuseumEntry[];
 }
 
-/** Explains why all `exhibits` are readable (dictionary mode) or why none is (a new collection). */
-export function CollectionNotice({ exhibits }: CollectionNoticeProps): ReactElement | null {
+/** Explains why all `entries` are readable (dictionary mode) or why none is (a new collection). */
+export function CollectionNotice({ entries }: CollectionNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const { isDictionaryMode, setDictionaryMode } = useDictionaryMode();
   if (isDictionaryMode) {
@@ -26,7 +26,7 @@ export function CollectionNotice({ exhibits }: CollectionNoticeProps): ReactElem
       />
     );
   }
-  if (exhibits.length > 0 && exhibits.every(({ status }) => status === 'hidden')) {
+  if (entries.length > 0 && entries.every(({ status }) => status === 'hidden')) {
     return (
       <MuseumNotice
         pictogram="greek-temple"

@@ -17,22 +17,27 @@ interface HallHeaderProps {
 export const HallHeader = memo(function HallHeader({ eraId }: HallHeaderProps): ReactElement {
   const corpus = useCorpus();
   const title = corpus.getEra(eraId).hallTitle[useLanguage()];
-  const count = useCollectionCount(corpus.getEraWords(eraId));
+  const collectionCount = useCollectionCount(corpus.getEraWords(eraId));
   return (
     <IllustratedCard
       eraId={eraId}
       accessible
       role="heading"
-      aria-label={`${title}. ${count.label}`}
+      aria-label={`${title}. ${collectionCount.label}`}
     >
       <AppText variant="subheading" maxFontSizeMultiplier={1.5}>
         {title}
       </AppText>
       <View style={styles.progress}>
         {/* The key stops a recycled header from animating from another hall's value. */}
-        <ProgressBar key={eraId} fraction={count.fraction} label={count.label} style={styles.bar} />
+        <ProgressBar
+          key={eraId}
+          fraction={collectionCount.fraction}
+          label={collectionCount.label}
+          style={styles.bar}
+        />
         <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
-          {count.text}
+          {collectionCount.text}
         </AppText>
       </View>
     </IllustratedCard>

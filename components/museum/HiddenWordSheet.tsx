@@ -17,7 +17,7 @@ import { usePalette } from '@/hooks/useAppearance';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useCorpus, useProgress } from '@/hooks/useProgress';
 import type { Word } from '@/lib/corpus/types';
-import { getFirstLetter } from '@/lib/museum/exhibits';
+import { getFirstLetter } from '@/lib/museum/entries';
 import { getChapterStatus } from '@/lib/progress/chapter-rules';
 
 interface HiddenWordSheetProps {

@@ -4,35 +4,32 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { WordRow } from '@/components/word/WordRow';
 import { SPACING } from '@/constants/dimensions';
-import { useExhibitLabel } from '@/hooks/museum/useExhibitLabel';
+import { useEntryLabel } from '@/hooks/museum/useEntryLabel';
 import { useLanguage } from '@/hooks/useLanguage';
-import type { Exhibit } from '@/lib/museum/exhibits';
+import type { MuseumEntry } from '@/lib/museum/entries';
 
-import { ExhibitMark } from './ExhibitMark';
+import { EntryMark } from './EntryMark';
 
-interface MatchRowProps extends Exhibit {
-  onPress: (exhibit: Exhibit) => void;
+interface MatchRowProps extends MuseumEntry {
+  onPress: (entry: MuseumEntry) => void;
 }
 
 /** A search result. Unlike a tile, it shows the meaning, which the query may have matched. */
-export const MatchRow = memo(function MatchRow({
-  onPress,
-  ...exhibit
-}: MatchRowProps): ReactElement {
+export const MatchRow = memo(function MatchRow({ onPress, ...entry }: MatchRowProps): ReactElement {
   const language = useLanguage();
-  const label = useExhibitLabel(exhibit);
-  const { word, status, isFavourite } = exhibit;
+  const label = useEntryLabel(entry);
+  const { word, status, isFavourite } = entry;
   return (
     <Card style={styles.card}>
       <WordRow
         word={word}
         aria-label={`${label}. ${word.meaning[language]}`}
-        onPress={() => onPress(exhibit)}
+        onPress={() => onPress(entry)}
         style={styles.row}
         trailing={
           <View style={styles.marks}>
-            {isFavourite && <ExhibitMark type="favourite" />}
-            {status === 'learned' && <ExhibitMark type="learned" />}
+            {isFavourite && <EntryMark type="favourite" />}
+            {status === 'learned' && <EntryMark type="learned" />}
           </View>
         }
       />

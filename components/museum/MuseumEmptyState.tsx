@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { StateView } from '@/components/ui/StateView';
 import { useDictionaryMode } from '@/hooks/museum/useDictionaryMode';
-import type { MuseumState } from '@/hooks/museum/useMuseum';
+import type { MuseumState } from '@/hooks/museum/useMuseumState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { MuseumFilter } from '@/lib/museum/exhibits';
+import type { MuseumFilter } from '@/lib/museum/entries';
 
 interface MuseumEmptyStateProps {
   museum: MuseumState;
@@ -25,7 +25,7 @@ function getEmptyReason(museum: MuseumState): EmptyReason {
   return museum.matches.length > 0 ? 'filteredMatches' : 'noMatches';
 }
 
-/** Says why there are no exhibits to show, and offers the next step. */
+/** Says why there are no entries to show, and offers the next step. */
 export function MuseumEmptyState({ museum }: MuseumEmptyStateProps): ReactElement {
   const { t } = useTranslation();
   const { setDictionaryMode } = useDictionaryMode();

@@ -21,11 +21,11 @@ interface MuseumGuideProps {
 function HallRow({ era, onPress }: { era: Era; onPress: () => void }): ReactElement {
   const styles = useStyles();
   const language = useLanguage();
-  const count = useCollectionCount(useCorpus().getEraWords(era.id));
+  const collectionCount = useCollectionCount(useCorpus().getEraWords(era.id));
   return (
     <ListRow
       title={era.hallTitle[language]}
-      subtitle={count.label}
+      subtitle={collectionCount.label}
       leading={<EraIllustration eraId={era.id} style={styles.thumbnail} />}
       onPress={onPress}
     />

@@ -10,10 +10,10 @@ import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { SearchField } from '@/components/ui/SearchField';
 import { SPACING } from '@/constants/dimensions';
 import { useCollectionCount } from '@/hooks/museum/useCollectionCount';
-import type { MuseumState } from '@/hooks/museum/useMuseum';
+import type { MuseumState } from '@/hooks/museum/useMuseumState';
 import { useCorpus } from '@/hooks/useProgress';
 import { useWindowClass } from '@/hooks/useWindowClass';
-import { MUSEUM_FILTERS } from '@/lib/museum/exhibits';
+import { MUSEUM_FILTERS } from '@/lib/museum/entries';
 
 interface MuseumHeaderProps {
   museum: MuseumState;
@@ -25,7 +25,7 @@ interface MuseumHeaderProps {
 export function MuseumHeader({ museum, onOpenGuide }: MuseumHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet, isLandscape, pageMargin } = useWindowClass();
-  const count = useCollectionCount(useCorpus().words);
+  const collectionCount = useCollectionCount(useCorpus().words);
   const isWide = isTablet || isLandscape;
   const searchField = (
     <View style={isWide ? styles.inlineSearch : styles.stackedSearch}>
@@ -36,7 +36,7 @@ export function MuseumHeader({ museum, onOpenGuide }: MuseumHeaderProps): ReactE
     <>
       <ScreenTitle title={t('common.tabs.museum')}>
         {isWide && searchField}
-        <Badge text={count.text} label={count.label} />
+        <Badge text={collectionCount.text} label={collectionCount.label} />
         {onOpenGuide && (
           <IconButton icon={MapIcon} label={t('museum.guide')} hasSurface onPress={onOpenGuide} />
         )}

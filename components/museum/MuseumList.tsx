@@ -1,12 +1,12 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { MuseumState } from '@/hooks/museum/useMuseum';
+import type { MuseumState } from '@/hooks/museum/useMuseumState';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useWindowClass } from '@/hooks/useWindowClass';
-import type { Exhibit } from '@/lib/museum/exhibits';
+import type { MuseumEntry } from '@/lib/museum/entries';
 import { getGridLayout } from '@/lib/museum/grid-layout';
 import { createHallItems, createMatchItems, type MuseumItem } from '@/lib/museum/list-items';
 
@@ -18,7 +18,7 @@ import { MuseumListItem } from './MuseumListItem';
 interface MuseumListProps {
   museum: MuseumState;
   /** Must have a stable identity, or every keystroke re-renders the tiles. */
-  onPressExhibit: (exhibit: Exhibit) => void;
+  onPressEntry: (entry: MuseumEntry) => void;
 }
 
 /** The share of the list's height in which an empty state is centred. */
@@ -28,8 +28,8 @@ const getItemKey = (item: MuseumItem): string => item.key;
 const getItemType = (item: MuseumItem): string => item.type;
 
 /** The virtualised list: halls of tiles, or ranked rows during a search. */
-export function MuseumList({ museum, onPressExhibit }: MuseumListProps): ReactElement {
-  const { exhibits, hiddenMatchCount, isSearching, filter, matches, scrollRequest } = museum;
+export function MuseumList({ museum, onPressEntry }: MuseumListProps): ReactElement {
+  const { entries, hiddenMatchCount, isSearching, filter, matches, scrollRequest } = museum;
   const insets = useSafeAreaInsets();
   const { fontScale, ...windowSize } = useWindowDimensions();
   const { isTablet, pageMargin } = useWindowClass();
@@ -38,14 +38,12 @@ export function MuseumList({ museum, onPressExhibit }: MuseumListProps): ReactEl
   const { columnCount, tileWidth } = getGridLayout(width - 2 * pageMargin, { isTablet, fontScale });
 
   const items = useMemo(
-    () => (isSearching ? createMatchItems(exhibits) : createHallItems(exhibits, columnCount)),
-    [isSearching, exhibits, columnCount],
+    () => (isSearching ? createMatchItems(entries) : createHallItems(entries, columnCount)),
+    [isSearching, entries, columnCount],
   );
   const renderItem = useCallback<ListRenderItem<MuseumItem>>(
-    ({ item }) => (
-      <MuseumListItem item={item} tileWidth={tileWidth} onPressExhibit={onPressExhibit} />
-    ),
-    [tileWidth, onPressExhibit],
+    ({ item }) => <MuseumListItem item={item} tileWidth={tileWidth} onPressEntry={onPressEntry} />,
+    [tileWidth, onPressEntry],
   );
 
   const listRef = useRef<FlashListRef<MuseumItem>>(null);
@@ -75,14 +73,14 @@ export function MuseumList({ museum, onPressExhibit }: MuseumListProps): ReactEl
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: pageMargin, paddingBottom: insets.bottom }}
-        ListHeaderComponent={<CollectionNotice exhibits={exhibits} />}
+        ListHeaderComponent={<CollectionNotice entries={entries} />}
         ListEmptyComponent={
           <View style={{ minHeight: height * EMPTY_STATE_HEIGHT_FRACTION }}>
             <MuseumEmptyState museum={museum} />
           </View>
         }
         ListFooterComponent={
-          exhibits.length > 0 && hiddenMatchCount > 0 ? (
+          entries.length > 0 && hiddenMatchCount > 0 ? (
             <HiddenMatchesNotice count={hiddenMatchCount} />
           ) : null
         }

@@ -20,7 +20,7 @@ interface MuseumNoticeProps {
 /** Below this width of the pictogram and texts, the button wraps to its own line. */
 const MIN_SUMMARY_WIDTH_DP = 175;
 
-/** A short message with one action, above or below the exhibits. */
+/** A short message with one action, above or below the entries. */
 export function MuseumNotice({
   pictogram,
   title,

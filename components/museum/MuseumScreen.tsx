@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 
@@ -8,10 +8,10 @@ import { Sheet } from '@/components/ui/overlay/Sheet';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
-import { useMuseum } from '@/hooks/museum/useMuseum';
+import { useMuseumState } from '@/hooks/museum/useMuseumState';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import type { EraId, Word } from '@/lib/corpus/types';
-import type { Exhibit } from '@/lib/museum/exhibits';
+import type { MuseumEntry } from '@/lib/museum/entries';
 
 import { HiddenWordSheet } from './HiddenWordSheet';
 import { MuseumGuide } from './MuseumGuide';
@@ -24,14 +24,14 @@ type MuseumSheet = { type: 'guide' } | { type: 'hiddenWord'; word: Word };
 export function MuseumScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const museum = useMuseum();
+  const museum = useMuseumState();
   const { isTablet, isLandscape } = useWindowClass();
   const [sheet, setSheet] = useState<MuseumSheet | null>(null);
   const hasSidebar = isTablet && isLandscape;
 
   const closeSheet = (): void => setSheet(null);
 
-  const openExhibit = useCallback(({ word, status }: Exhibit) => {
+  const openEntry = useCallback(({ word, status }: MuseumEntry) => {
     Keyboard.dismiss();
     if (status === 'hidden') {
       setSheet({ type: 'hiddenWord', word });
@@ -57,7 +57,7 @@ export function MuseumScreen(): ReactElement {
         isScrollable={false}
         contentStyle={styles.content}
       >
-        <MuseumList museum={museum} onPressExhibit={openExhibit} />
+        <MuseumList museum={museum} onPressEntry={openEntry} />
         {hasSidebar && (
           <View style={styles.sidebar}>
             <ScrollView>

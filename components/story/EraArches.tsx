@@ -9,7 +9,7 @@ import { createStyleHook } from '@/hooks/create-style-hook';
 import { useCorpus } from '@/hooks/useProgress';
 import { useWindowClass } from '@/hooks/useWindowClass';
 
-import { EraLandmark } from './EraLandmark';
+import { CroppedEraIllustration } from './CroppedEraIllustration';
 
 /** How much lower an arch is than its inner neighbour, as a fraction of the tallest. */
 const ARCH_HEIGHT_STEP = 0.15;
@@ -28,7 +28,7 @@ export function EraArches(): ReactElement {
         const height = maxHeight * (1 - ARCH_HEIGHT_STEP * Math.abs(index - middleIndex));
         return (
           <Entrance key={era.id} delayMs={index * STANDARD_DURATION_MS} style={styles.era}>
-            <EraLandmark eraId={era.id} style={[styles.arch, { height }]} />
+            <CroppedEraIllustration eraId={era.id} style={[styles.arch, { height }]} />
             <AppText
               variant="footnoteBold"
               color="rewardText"

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Section } from '@/components/ui/Section';
-import { AddToWordSetButton } from '@/components/word-sets/AddToWordSetButton';
+import { WordSetMembershipRow } from '@/components/word-sets/WordSetMembershipRow';
 import { SPACING } from '@/constants/dimensions';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { Word } from '@/lib/corpus/types';
@@ -50,7 +50,7 @@ export function WordEntry({ word, hasTwoColumns, onEditNote }: WordEntryProps): 
         <Section title={t('word.sections.progress')}>
           <LearningCard wordId={word.id} />
           <NoteCard wordId={word.id} onEdit={onEditNote} />
-          <AddToWordSetButton wordId={word.id} />
+          <WordSetMembershipRow wordId={word.id} />
         </Section>
         <AppText variant="footnote" color="textMuted">
           {t('word.provenance')}

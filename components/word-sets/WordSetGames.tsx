@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { HubArtwork } from '@/components/game-launcher/artwork/HubArtwork';
+import { GameArtwork } from '@/components/game-launcher/artwork/GameArtwork';
 import { useGameLauncher } from '@/components/game-launcher/useGameLauncher';
-import { WordShortfall } from '@/components/game-launcher/WordShortfall';
+import { WordRequirement } from '@/components/game-launcher/WordRequirement';
 import { openWordPicker } from '@/components/navigation/routes';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -60,7 +60,7 @@ export function WordSetGames({ wordSetId }: WordSetGamesProps): ReactElement {
                 onPress={() => launchGame(gameType, filter)}
                 style={styles.tile}
               >
-                <HubArtwork
+                <GameArtwork
                   name={gameType}
                   style={isTablet ? styles.tabletArtwork : styles.phoneArtwork}
                 />
@@ -82,7 +82,7 @@ export function WordSetGames({ wordSetId }: WordSetGamesProps): ReactElement {
           onClose={clearBlockedGame}
           footer={<Button label={t('sets.notEnoughWords.action')} onPress={addWords} />}
         >
-          <WordShortfall gameType={blockedGameType} filter={filter} />
+          <WordRequirement gameType={blockedGameType} filter={filter} />
         </Sheet>
       )}
     </View>

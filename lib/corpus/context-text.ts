@@ -5,10 +5,10 @@ export interface TextSegment {
 }
 
 const LINK_SEPARATOR = /(\[\[[^\]]+\]\])/;
-const LINK = /^\[\[([^|]+)\|(.+)\]\]$/;
+const LINK_PATTERN = /^\[\[([^|]+)\|(.+)\]\]$/;
 
 function parseSegment(markup: string): TextSegment {
-  const [, wordId, text] = LINK.exec(markup) ?? [];
+  const [, wordId, text] = LINK_PATTERN.exec(markup) ?? [];
   return text === undefined ? { text: markup } : { text, wordId };
 }
 

@@ -34,9 +34,9 @@ export const connectDefinition: GameDefinition<ConnectBoard, Connection> = {
 
   /** An answer, right or wrong, takes the word and its own meaning out of play. */
   reduceBoard(board, connection) {
-    const openWords = getUnansweredWords(board);
-    const word = openWords.find(({ id }) => id === connection.wordId);
-    const meaningWord = openWords.find(({ id }) => id === connection.meaningWordId);
+    const unansweredWords = getUnansweredWords(board);
+    const word = unansweredWords.find(({ id }) => id === connection.wordId);
+    const meaningWord = unansweredWords.find(({ id }) => id === connection.meaningWordId);
     if (!word || !meaningWord) {
       return board;
     }

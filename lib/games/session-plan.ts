@@ -3,7 +3,7 @@ import type { GameType, Word } from '@/lib/corpus/types';
 import { GAME_DEFINITIONS } from './definitions';
 import { takeDistinctWords } from './synonyms';
 import type { Board } from './types';
-import { type SelectionContext, selectWords, type SessionRequest } from './word-selection';
+import { selectWords, type SelectionContext, type SessionRequest } from './word-selection';
 
 export interface SessionPlan {
   request: SessionRequest;
@@ -36,10 +36,15 @@ export function planSession(
   const definition = GAME_DEFINITIONS[gameType];
   const groups = groupWords(words, definition.wordsPerBoard, boardCount).filter(isNonEmpty);
   const usedWords = new Set(groups.flat());
-  const spareWords = words.filter((word) => !usedWords.has(word));
+  const fallbackWords = words.filter((word) => !usedWords.has(word));
   const boards = groups
     .map((group, boardIndex) =>
-      definition.createBoard(group, { ...context, origin: request.origin, boardIndex, spareWords }),
+      definition.createBoard(group, {
+        ...context,
+        origin: request.origin,
+        boardIndex,
+        fallbackWords,
+      }),
     )
     .filter((board) => board !== null);
   return isNonEmpty(boards) ? { request, gameType, boards } : null;

@@ -23,7 +23,7 @@ export interface BoardContext {
   origin: SessionOrigin;
   boardIndex: number;
   /** Usable words outside the session, best first, for replacing a word that does not fit. */
-  spareWords: readonly Word[];
+  fallbackWords: readonly Word[];
 }
 
 /** The rules of one game: a generator and a reducer over its board. */
@@ -34,7 +34,7 @@ export interface GameDefinition<GameBoard extends Board = Board, Action = unknow
   boardCount: number;
   /** Omit if the game can use every word. */
   isWordUsable?(word: Word, isTablet: boolean): boolean;
-  /** Returns `null` if no board can be built from `words` and the spare words. */
+  /** Returns `null` if no board can be built from `words` and the fallback words. */
   createBoard(words: [Word, ...Word[]], context: BoardContext): GameBoard | null;
   /** Appends at most one answer. It is never called on a complete board. */
   reduceBoard(board: GameBoard, action: Action): GameBoard;

@@ -19,14 +19,14 @@ export function filterWords(
   progress: Progress,
 ): Word[] {
   const wordSet = progress.wordSets.find(({ id }) => id === filter.wordSetId);
-  const wordSetIds = new Set(wordSet?.wordIds);
+  const wordIdsInSet = new Set(wordSet?.wordIds);
   return words.filter((word) => {
     const stored = progress.words[word.id];
     return (
       (!filter.eraId || word.eraId === filter.eraId) &&
       (!filter.chapterId || word.chapterId === filter.chapterId) &&
       (!filter.difficulty || word.difficulty === filter.difficulty) &&
-      (!filter.wordSetId || wordSetIds.has(word.id)) &&
+      (!filter.wordSetId || wordIdsInSet.has(word.id)) &&
       (!filter.isCollectedOnly || stored?.collected) &&
       (!filter.isFavouritesOnly || stored?.favourite) &&
       (!filter.isMistakesOnly || stored?.isLastAnswerWrong)

@@ -1,26 +1,29 @@
 import { ERA_IDS, type EraId } from '@/lib/corpus/types';
 
-import type { Exhibit } from './exhibits';
+import type { MuseumEntry } from './entries';
 
 /** One full-width item of the museum's virtualised list. */
 export type MuseumItem =
   | { type: 'hall'; key: string; eraId: EraId }
-  | { type: 'tileRow'; key: string; exhibits: Exhibit[] }
-  | { type: 'match'; key: string; exhibit: Exhibit };
+  | { type: 'tileRow'; key: string; entries: MuseumEntry[] }
+  | { type: 'match'; key: string; entry: MuseumEntry };
 
-/** Lists each era that has `exhibits` as a hall header followed by rows of `columnCount` tiles. */
-export function createHallItems(exhibits: readonly Exhibit[], columnCount: number): MuseumItem[] {
+/** Lists each era that has `entries` as a hall header followed by rows of `columnCount` tiles. */
+export function createHallItems(
+  entries: readonly MuseumEntry[],
+  columnCount: number,
+): MuseumItem[] {
   return ERA_IDS.flatMap((eraId) => {
-    const hallExhibits = exhibits.filter(({ word }) => word.eraId === eraId);
-    if (hallExhibits.length === 0) {
+    const hallEntries = entries.filter(({ word }) => word.eraId === eraId);
+    if (hallEntries.length === 0) {
       return [];
     }
     const items: MuseumItem[] = [{ type: 'hall', key: eraId, eraId }];
-    for (let startIndex = 0; startIndex < hallExhibits.length; startIndex += columnCount) {
+    for (let startIndex = 0; startIndex < hallEntries.length; startIndex += columnCount) {
       items.push({
         type: 'tileRow',
         key: `${eraId}:${startIndex}`,
-        exhibits: hallExhibits.slice(startIndex, startIndex + columnCount),
+        entries: hallEntries.slice(startIndex, startIndex + columnCount),
       });
     }
     return items;
@@ -28,6 +31,6 @@ export function createHallItems(exhibits: readonly Exhibit[], columnCount: numbe
 }
 
 /** Lists search matches one per row, without halls, so that their ranking is preserved. */
-export function createMatchItems(exhibits: readonly Exhibit[]): MuseumItem[] {
-  return exhibits.map((exhibit) => ({ type: 'match', key: exhibit.word.id, exhibit }));
+export function createMatchItems(entries: readonly MuseumEntry[]): MuseumItem[] {
+  return entries.map((entry) => ({ type: 'match', key: entry.word.id, entry }));
 }

@@ -11,7 +11,7 @@ export function getBoardHistory<GameBoard extends Board, Action>(
   actions: Action[] = [],
   seed = 1,
 ): GameBoard[] {
-  const context = { ...createSelectionContext({ seed }), boardIndex: 0, spareWords: [] };
+  const context = { ...createSelectionContext({ seed }), boardIndex: 0, fallbackWords: [] };
   const boards = [definition.createBoard(words, { ...context, origin: 'hub' })];
   for (const action of actions) {
     const board = boards.at(-1);

@@ -37,7 +37,9 @@ export function ConnectCards({ board, dispatchAction, size }: ConnectCardsProps)
   // The worklets capture these small arrays, so that no corpus entry is copied to the UI thread.
   const frames = cards.map(({ frame }) => frame);
   const columns = cards.map(({ column }) => column);
-  const openIndexes = cards.flatMap(({ word }, index) => (findAnswer(board, word) ? [] : [index]));
+  const unansweredIndexes = cards.flatMap(({ word }, index) =>
+    findAnswer(board, word) ? [] : [index],
+  );
 
   function canDrop(sourceIndex: number, targetIndex: number): boolean {
     'worklet';
@@ -47,7 +49,7 @@ export function ConnectCards({ board, dispatchAction, size }: ConnectCardsProps)
   function findSource(point: Point): number | null {
     'worklet';
     const index = findFrameIndex(frames, point, 0) ?? findFrameIndex(frames, point, HIT_MARGIN_DP);
-    return index !== null && openIndexes.includes(index) ? index : null;
+    return index !== null && unansweredIndexes.includes(index) ? index : null;
   }
 
   function findTarget(point: Point, sourceIndex: number): number | null {
@@ -70,7 +72,9 @@ export function ConnectCards({ board, dispatchAction, size }: ConnectCardsProps)
     onDrop: connectCards,
   });
   const selectedIndexes = [tappedIndex, drag?.sourceIndex, drag?.targetIndex];
-  const openPorts = cards.map(({ port }, index) => (openIndexes.includes(index) ? port : null));
+  const unansweredPorts = cards.map(({ port }, index) =>
+    unansweredIndexes.includes(index) ? port : null,
+  );
 
   return (
     <GestureDetector gesture={gesture}>
@@ -84,7 +88,7 @@ export function ConnectCards({ board, dispatchAction, size }: ConnectCardsProps)
             onPress={() => tapItem(index)}
           />
         ))}
-        <ConnectLines board={board} size={size} motion={motion} openPorts={openPorts} />
+        <ConnectLines board={board} size={size} motion={motion} unansweredPorts={unansweredPorts} />
         {cards.map(({ word, port }, index) => (
           <ConnectPort
             key={index}

@@ -17,11 +17,16 @@ interface ConnectLinesProps {
   size: Size;
   motion: DragMotion;
   /** The port of each card by index, or `null` if the card is answered. */
-  openPorts: (Point | null)[];
+  unansweredPorts: (Point | null)[];
 }
 
 /** Draws the line of every answer and the line under the finger. */
-export function ConnectLines({ board, size, motion, openPorts }: ConnectLinesProps): ReactElement {
+export function ConnectLines({
+  board,
+  size,
+  motion,
+  unansweredPorts,
+}: ConnectLinesProps): ReactElement {
   const palette = usePalette();
   const corpus = useCorpus();
   const getPort = (column: ConnectColumn, wordId: string): Point =>
@@ -47,7 +52,7 @@ export function ConnectLines({ board, size, motion, openPorts }: ConnectLinesPro
               />
             ),
           )}
-          <DraggedLine motion={motion} openPorts={openPorts} />
+          <DraggedLine motion={motion} unansweredPorts={unansweredPorts} />
         </G>
       </Svg>
     </View>

@@ -10,7 +10,7 @@ import { createCurvePath } from './connect-layout';
 
 interface DraggedLineProps {
   motion: DragMotion;
-  openPorts: (Point | null)[];
+  unansweredPorts: (Point | null)[];
 }
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -22,12 +22,12 @@ const HIDDEN_LINE = { start: { x: 0, y: 0 }, end: { x: 0, y: 0 }, fraction: 0 };
 /** The line from the dragged card's port to the finger. It is redrawn without a React render. */
 export function DraggedLine({
   motion: { pointer, dragFraction },
-  openPorts,
+  unansweredPorts,
 }: DraggedLineProps): ReactElement {
   const { secondary } = usePalette();
   const line = useDerivedValue(() => {
     const position = pointer.get();
-    const start = position && openPorts[position.sourceIndex];
+    const start = position && unansweredPorts[position.sourceIndex];
     const fraction = dragFraction.get();
     return start && fraction > 0
       ? { start, end: interpolatePoint(start, position, fraction), fraction }

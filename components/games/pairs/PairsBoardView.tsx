@@ -14,7 +14,7 @@ import { hasMismatch, type PairsAction, type PairsBoard } from '@/lib/games/pair
 
 import { describeCard } from './describe-card';
 import { PairsGrid } from './PairsGrid';
-import { PairsTally } from './PairsTally';
+import { PairsProgressRow } from './PairsProgressRow';
 
 /** Long enough to read a meaning. Pressing any card ends the mismatch sooner. */
 export const MISMATCH_DURATION_MS = 2000;
@@ -64,7 +64,7 @@ export function PairsBoardView({
             </AppText>
           )}
         </NotePanel>
-        {isLandscape && <PairsTally board={board} />}
+        {isLandscape && <PairsProgressRow board={board} />}
       </View>
       <View testID="pairs-area" style={styles.area} onLayout={handleLayout}>
         {areaSize && (
@@ -75,7 +75,7 @@ export function PairsBoardView({
           />
         )}
       </View>
-      {!isLandscape && <PairsTally board={board} />}
+      {!isLandscape && <PairsProgressRow board={board} />}
     </View>
   );
 }

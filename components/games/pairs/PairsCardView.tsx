@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { useRef, type ReactElement } from 'react';
 
 import { Flip } from '@/components/ui/motion/Flip';
 import { Shake } from '@/components/ui/motion/Shake';
@@ -8,9 +8,9 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { isCardSelectable } from '@/lib/games/pairs';
 
 import { CardCover } from './CardCover';
-import { CardFace, type CardFaceProps } from './CardFace';
+import { PairsCardFace, type PairsCardFaceProps } from './PairsCardFace';
 
-interface PairsCardViewProps extends CardFaceProps {
+interface PairsCardViewProps extends PairsCardFaceProps {
   label: string;
   onFlip: () => void;
 }
@@ -47,7 +47,7 @@ export function PairsCardView({
         <Flip
           isFlipped={status !== 'hidden'}
           front={<CardCover size={size} />}
-          back={<CardFace card={card} status={status} size={size} />}
+          back={<PairsCardFace card={card} status={status} size={size} />}
           style={size}
         />
       </Shake>

@@ -32,9 +32,9 @@ interface EraRowProps {
 }
 
 const MARK_SIZE_DP = 22;
-const ILLUSTRATION_ASPECT_RATIO = 1.25;
+const THUMBNAIL_ASPECT_RATIO = 1.25;
 
-/** One era of the band: its segment of the time axis, and the drop target beside it. */
+/** One era of the list: its segment of the time axis, and the drop target beside it. */
 export function EraRow({ eraId, frame, status, isDisabled, onPress }: EraRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -70,10 +70,7 @@ export function EraRow({ eraId, frame, status, isDisabled, onPress }: EraRowProp
             status === 'selected' && { borderColor: foreground, backgroundColor: container },
           ]}
         >
-          <EraIllustration
-            eraId={eraId}
-            style={{ width: frame.height * ILLUSTRATION_ASPECT_RATIO }}
-          />
+          <EraIllustration eraId={eraId} style={{ width: frame.height * THUMBNAIL_ASPECT_RATIO }} />
           <View style={styles.texts}>
             <EraCaption eraId={eraId} />
           </View>

@@ -28,17 +28,17 @@ export function createTimelineLayout(
     ? Math.min(height - titleHeight, columnWidth / LANDSCAPE_SLOT_ASPECT_RATIO)
     : Math.round(height * PORTRAIT_SLOT_HEIGHT_FRACTION);
   const titleTop = isLandscape ? (height - titleHeight - slotHeight) * LANDSCAPE_TOP_FRACTION : 0;
-  const bandTop = isLandscape ? 0 : titleHeight + slotHeight + pageMargin;
-  const bandFrame = {
+  const eraListTop = isLandscape ? 0 : titleHeight + slotHeight + pageMargin;
+  const eraListFrame = {
     left: width - columnWidth,
-    top: bandTop,
+    top: eraListTop,
     width: columnWidth,
-    height: height - bandTop,
+    height: height - eraListTop,
   };
   return {
     titleFrame: { left: 0, top: titleTop, width: columnWidth, height: titleHeight },
     slotFrame: { left: 0, top: titleTop + titleHeight, width: columnWidth, height: slotHeight },
     getEraFrame: (eraId) =>
-      getRowFrame(bandFrame, ERA_IDS.indexOf(eraId), ERA_IDS.length, ERA_GAP_DP),
+      getRowFrame(eraListFrame, ERA_IDS.indexOf(eraId), ERA_IDS.length, ERA_GAP_DP),
   };
 }

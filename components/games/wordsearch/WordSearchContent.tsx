@@ -10,10 +10,10 @@ import { readCells } from '@/lib/games/wordsearch/grid';
 import type { Size } from '@/lib/geometry';
 
 import { ClueList } from './ClueList';
-import { LetterGrid } from './LetterGrid';
 import { RevealButton } from './RevealButton';
 import { SelectionPanel } from './SelectionPanel';
 import { getCellSize } from './wordsearch-layout';
+import { WordSearchGrid } from './WordSearchGrid';
 
 interface WordSearchContentProps extends BoardProps<WordSearchBoard, WordSearchAction> {
   size: Size;
@@ -44,7 +44,7 @@ export function WordSearchContent({
       ]}
     >
       {!isLandscape && panel}
-      <LetterGrid board={board} cellSize={cellSize} selection={selection} />
+      <WordSearchGrid board={board} cellSize={cellSize} selection={selection} />
       <View style={[styles.controls, { gap }]}>
         {isLandscape && panel}
         <ClueList board={board} />

@@ -6,7 +6,7 @@ import Animated, {
   useDerivedValue,
 } from 'react-native-reanimated';
 
-import { CardFace } from '@/components/hunt/CardFace';
+import { HuntCardFace } from '@/components/hunt/HuntCardFace';
 import { useSceneGeometry } from '@/hooks/hunt/useSceneGeometry';
 import type { CameraPose } from '@/lib/hunt/camera-pose';
 import type { HuntCard } from '@/lib/hunt/placement';
@@ -60,7 +60,7 @@ export const AnchoredCard = memo(function AnchoredCard({
     <Animated.View testID="hunt-card" style={[styles.anchor, positionStyle]}>
       <Animated.View style={perspectiveStyle}>
         <Animated.View style={spinStyle}>
-          <CardFace wordId={card.wordId} isGlowing={isLocked} />
+          <HuntCardFace wordId={card.wordId} isGlowing={isLocked} />
         </Animated.View>
       </Animated.View>
     </Animated.View>

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, {
   Easing,
@@ -12,8 +12,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CardFace } from '@/components/hunt/CardFace';
 import { CenteredLayer } from '@/components/hunt/CenteredLayer';
+import { HuntCardFace } from '@/components/hunt/HuntCardFace';
 import { MIN_TOUCH_TARGET_DP } from '@/constants/dimensions';
 import { LONG_DURATION_MS } from '@/constants/motion';
 import { useSceneGeometry } from '@/hooks/hunt/useSceneGeometry';
@@ -35,7 +35,7 @@ const TIMING = {
   reduceMotion: ReduceMotion.Never,
 };
 /** The fraction of the duration for which the card grows before it leaves. */
-const FLIGHT_START = 0.35;
+const EXIT_START_FRACTION = 0.35;
 
 /** The collected `card` grows in a burst of sparks and flies to the counter, or only fades. */
 export function CollectEffect({ card, pose }: CollectEffectProps): ReactElement {
@@ -59,13 +59,16 @@ export function CollectEffect({ card, pose }: CollectEffectProps): ReactElement 
   }));
   const cardStyle = useAnimatedStyle(() => {
     const motionFraction = isMotionReduced ? 0 : timeFraction.get();
-    const flightFraction = interpolate(motionFraction, [0, FLIGHT_START, 1], [0, 0, 1]) ** 2;
+    const exitFraction = interpolate(motionFraction, [0, EXIT_START_FRACTION, 1], [0, 0, 1]) ** 2;
     return {
       opacity: 1 - timeFraction.get() ** 6,
       transform: [
-        { translateX: interpolate(flightFraction, [0, 1], [origin.get().x, 0]) },
-        { translateY: interpolate(flightFraction, [0, 1], [origin.get().y, counterY]) },
-        { scale: cardScale * interpolate(motionFraction, [0, FLIGHT_START, 1], [1, 1.25, 0.2]) },
+        { translateX: interpolate(exitFraction, [0, 1], [origin.get().x, 0]) },
+        { translateY: interpolate(exitFraction, [0, 1], [origin.get().y, counterY]) },
+        {
+          scale:
+            cardScale * interpolate(motionFraction, [0, EXIT_START_FRACTION, 1], [1, 1.25, 0.2]),
+        },
       ],
     };
   });
@@ -78,7 +81,7 @@ export function CollectEffect({ card, pose }: CollectEffectProps): ReactElement 
         </Animated.View>
       )}
       <Animated.View style={cardStyle}>
-        <CardFace wordId={card.wordId} isGlowing />
+        <HuntCardFace wordId={card.wordId} isGlowing />
       </Animated.View>
     </CenteredLayer>
   );

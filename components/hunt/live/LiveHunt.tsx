@@ -11,8 +11,8 @@ import { useHunt } from '@/hooks/hunt/useHuntStore';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
 
 import { CameraGate } from './CameraGate';
+import { CameraOverlay } from './CameraOverlay';
 import { FoundWordSheet } from './FoundWordSheet';
-import { Viewfinder } from './Viewfinder';
 
 /** The running hunt. The camera and the sensors run only while it is focused in the foreground. */
 export function LiveHunt(): ReactElement {
@@ -31,7 +31,7 @@ export function LiveHunt(): ReactElement {
     <View style={styles.screen}>
       {isFocused && isAppActive && (
         <CameraGate>
-          <Viewfinder tracker={tracker} />
+          <CameraOverlay tracker={tracker} />
         </CameraGate>
       )}
       {revealedCard && <FoundWordSheet wordId={revealedCard.wordId} />}

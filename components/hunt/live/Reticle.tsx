@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, {
   type SharedValue,
@@ -7,8 +7,8 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 
-import { CARD_SIZE_DP } from '@/components/hunt/CardFace';
 import { CenteredLayer } from '@/components/hunt/CenteredLayer';
+import { CARD_SIZE_DP } from '@/components/hunt/HuntCardFace';
 import { ReticleRing } from '@/components/hunt/ReticleRing';
 import { Touchable } from '@/components/ui/Touchable';
 import { STANDARD_DURATION_MS } from '@/constants/motion';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { CardFace } from '@/components/hunt/CardFace';
 import { CenteredLayer } from '@/components/hunt/CenteredLayer';
+import { HuntCardFace } from '@/components/hunt/HuntCardFace';
 import { ReticleRing } from '@/components/hunt/ReticleRing';
 import { EraIllustration } from '@/components/ui/EraIllustration';
 import { PALETTES } from '@/constants/palette';
@@ -44,7 +44,7 @@ export function HuntIllustration({ eraId }: HuntIllustrationProps): ReactElement
             </CenteredLayer>
             {words.map((word, index) => (
               <View key={word.id} style={[styles.card, { transform: CARD_TRANSFORMS[index] }]}>
-                <CardFace wordId={word.id} isGlowing={index === 0} />
+                <HuntCardFace wordId={word.id} isGlowing={index === 0} />
               </View>
             ))}
           </View>

@@ -34,7 +34,7 @@ function WordCard({ word, isRow, onPress }: WordCardProps): ReactElement {
   const { foreground, container } = usePalette().eras[word.eraId];
   return (
     <TouchableCard onPress={onPress} style={[styles.card, isRow && styles.rowCard]}>
-      <View style={[styles.picture, { backgroundColor: container }]}>
+      <View style={[styles.iconFrame, { backgroundColor: container }]}>
         <Pictogram name={word.icon} size={isRow ? 42 : 56} color={foreground} />
       </View>
       <View style={isRow ? styles.rowTexts : styles.texts}>
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   cell: { padding: SPACING.xs },
   card: { flexGrow: 1, padding: 0 },
   rowCard: { flexDirection: 'row' },
-  picture: { alignItems: 'center', justifyContent: 'center', padding: SPACING.md },
+  iconFrame: { alignItems: 'center', justifyContent: 'center', padding: SPACING.md },
   texts: { padding: SPACING.sm, paddingBottom: SPACING.md },
   rowTexts: {
     flex: 1,

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SummaryScreen } from '@/components/progress/SummaryScreen';
+import { CroppedEraIllustration } from '@/components/story/CroppedEraIllustration';
 import { EraHeading } from '@/components/story/EraHeading';
-import { EraLandmark } from '@/components/story/EraLandmark';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { EraIllustration, ILLUSTRATION_ASPECT_RATIO } from '@/components/ui/EraIllustration';
@@ -19,8 +19,8 @@ import { useCorpus } from '@/hooks/useProgress';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import type { Chapter, Era } from '@/lib/corpus/types';
 
+import { ChapterTotalTiles } from './ChapterTotalTiles';
 import { NextChapterButtons } from './NextChapterButtons';
-import { TotalTiles } from './TotalTiles';
 
 interface EraSummaryProps {
   era: Era;
@@ -40,7 +40,7 @@ function EraMedallion({ era }: { era: Era }): ReactElement {
     <Entrance effect="zoom" style={styles.artwork}>
       <View>
         <Pictogram name="laurels" size={isTablet ? 280 : phoneSize} color={palette.reward} />
-        <EraLandmark eraId={era.id} style={styles.medallion} />
+        <CroppedEraIllustration eraId={era.id} style={styles.medallion} />
       </View>
       <AppText variant="overline" color="textMuted" isCentered>
         {era.title[language]}
@@ -58,7 +58,7 @@ export function EraSummary({ era, nextChapter, xp }: EraSummaryProps): ReactElem
     <SummaryScreen
       artwork={<EraMedallion era={era} />}
       title={t('story.completion.eraTitle')}
-      tiles={<TotalTiles chapters={corpus.getEraChapters(era.id)} />}
+      tiles={<ChapterTotalTiles chapters={corpus.getEraChapters(era.id)} />}
       xpBefore={xp}
       xpAfter={xp}
       hasCelebration

@@ -14,7 +14,7 @@ import { usePalette } from '@/hooks/useAppearance';
 import { useCorpus } from '@/hooks/useProgress';
 import { useReturnToEraMap } from '@/hooks/useReturnToEraMap';
 
-import { TotalTiles } from './TotalTiles';
+import { ChapterTotalTiles } from './ChapterTotalTiles';
 
 interface StorySummaryProps {
   xp: number;
@@ -30,7 +30,7 @@ export function StorySummary({ xp }: StorySummaryProps): ReactElement {
     <SummaryScreen
       artwork={<EraArches />}
       title={t('story.completion.storyTitle')}
-      tiles={<TotalTiles chapters={chapters} />}
+      tiles={<ChapterTotalTiles chapters={chapters} />}
       xpBefore={xp}
       xpAfter={xp}
       hasCelebration
@@ -43,7 +43,7 @@ export function StorySummary({ xp }: StorySummaryProps): ReactElement {
         />
       }
     >
-      <BarkPanel style={styles.epilogue}>
+      <BarkPanel style={styles.messagePanel}>
         <Pictogram name="quill-ink" size={48} color={palette.error} />
         <AppText variant="reading" isCentered>
           {t('story.completion.storyMessage')}
@@ -57,5 +57,5 @@ export function StorySummary({ xp }: StorySummaryProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  epilogue: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
+  messagePanel: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { EraLandmark } from '@/components/story/EraLandmark';
+import { CroppedEraIllustration } from '@/components/story/CroppedEraIllustration';
 import { BackButton } from '@/components/ui/BackButton';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
@@ -24,7 +24,7 @@ export function LandscapeEraView({ era }: LandscapeEraViewProps): ReactElement {
     <Screen isScrollable={false} contentStyle={styles.columns}>
       <ScrollView style={styles.column} contentContainerStyle={styles.cardColumn}>
         <Card style={styles.card}>
-          <EraLandmark eraId={era.id} style={styles.picture} />
+          <CroppedEraIllustration eraId={era.id} style={styles.illustration} />
           <View style={styles.backButton}>
             <BackButton hasSurface />
           </View>
@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   cardColumn: { flexGrow: 1 },
   card: { flexGrow: 1, padding: 0 },
-  picture: { flexGrow: 1, minHeight: 140 },
+  illustration: { flexGrow: 1, minHeight: 140 },
   backButton: { position: 'absolute', top: SPACING.md, left: SPACING.md },
   overview: { padding: SPACING.lg },
   list: { gap: SPACING.md },

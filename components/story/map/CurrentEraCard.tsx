@@ -37,14 +37,14 @@ export function CurrentEraCard({ chapter }: CurrentEraCardProps): ReactElement {
   const label = useEraLabel(step);
   const isStoryStarted = Object.keys(chapters).length > 0;
   const isRow = isLandscape && !isTablet;
-  const landscapePictureStyle = isTablet ? styles.growingPicture : styles.column;
+  const landscapeIllustrationStyle = isTablet ? styles.flexibleIllustration : styles.column;
   return (
     <Card style={[styles.card, isRow && styles.row]}>
       <Touchable
         aria-label={`${label}. ${t('story.map.allChapters')}`}
         pressedScale={1}
         onPress={() => openEra(era.id)}
-        style={isLandscape ? landscapePictureStyle : styles.picture}
+        style={isLandscape ? landscapeIllustrationStyle : styles.illustration}
       >
         <EraIllustration eraId={era.id} style={StyleSheet.absoluteFill} />
         <View aria-hidden style={styles.badge}>
@@ -77,8 +77,8 @@ const useStyles = createStyleHook((palette) => ({
   card: { flexGrow: 1, padding: 0, borderWidth: 2, borderColor: palette.reward },
   row: { flexDirection: 'row' },
   column: { width: '50%' },
-  picture: { width: '100%', aspectRatio: ILLUSTRATION_ASPECT_RATIO },
-  growingPicture: { flexGrow: 1, minHeight: 240 },
+  illustration: { width: '100%', aspectRatio: ILLUSTRATION_ASPECT_RATIO },
+  flexibleIllustration: { flexGrow: 1, minHeight: 240 },
   badge: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
   body: { gap: SPACING.sm, padding: 14 },
   tabletBody: { gap: SPACING.md, padding: SPACING.xl },

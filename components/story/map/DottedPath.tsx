@@ -9,7 +9,7 @@ import { useWindowClass } from '@/hooks/useWindowClass';
 interface DottedPathProps {
   direction: 'left' | 'right';
   /** Whether the user has reached the card below the path. */
-  isTravelled: boolean;
+  isUnlocked: boolean;
 }
 
 const DOT_SIZE_DP = 5;
@@ -18,7 +18,7 @@ const DOT_PITCH_DP = 11;
 const END_INSET_FRACTION = 0.26;
 
 /** The curve that joins two cards of the era map. */
-export function DottedPath({ direction, isTravelled }: DottedPathProps): ReactElement {
+export function DottedPath({ direction, isUnlocked }: DottedPathProps): ReactElement {
   const palette = usePalette();
   const height = useWindowClass().isTablet ? 44 : 36;
   const [size, handleLayout] = useMeasuredSize();
@@ -33,7 +33,7 @@ export function DottedPath({ direction, isTravelled }: DottedPathProps): ReactEl
         <Path
           d={`M ${startX} ${startY} C ${startX} ${endY} ${endX} ${startY} ${endX} ${endY}`}
           fill="none"
-          stroke={isTravelled ? palette.primary : palette.panelBorder}
+          stroke={isUnlocked ? palette.primary : palette.panelBorder}
           strokeWidth={DOT_SIZE_DP}
           strokeLinecap="round"
           strokeDasharray={[0.1, DOT_PITCH_DP]}

@@ -33,7 +33,7 @@ function EraPath({ cardWidth, currentEraCard }: EraPathProps): ReactElement[] {
     const side = index % 2 === 0 ? 'left' : 'right';
     return (
       <Fragment key={era.id}>
-        {index > 0 && <DottedPath direction={side} isTravelled={step.status !== 'locked'} />}
+        {index > 0 && <DottedPath direction={side} isUnlocked={step.status !== 'locked'} />}
         {step.status === 'current' && currentEraCard ? (
           currentEraCard
         ) : (
@@ -82,7 +82,7 @@ export function EraMapScreen(): ReactElement {
       <EraPath cardWidth={isTablet || isLandscape ? '68%' : '92%'} currentEraCard={scrollTarget} />
       {!currentChapter && (
         <>
-          <DottedPath direction="right" isTravelled />
+          <DottedPath direction="right" isUnlocked />
           {scrollTarget}
         </>
       )}

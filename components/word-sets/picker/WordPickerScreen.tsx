@@ -14,8 +14,8 @@ import type { WordSetProps } from '@/components/word-sets/WordSetGate';
 import { SPACING } from '@/constants/dimensions';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useCorpus } from '@/hooks/useProgress';
+import { useSearchQuery } from '@/hooks/useSearchQuery';
 import { useWindowClass } from '@/hooks/useWindowClass';
-import { useWordSearch } from '@/hooks/useWordSearch';
 import type { EraId, Word } from '@/lib/corpus/types';
 import { getWordSetWords } from '@/lib/word-sets/word-set-rules';
 
@@ -36,7 +36,7 @@ export function WordPickerScreen({ wordSet }: WordSetProps): ReactElement {
   const corpusScope: Scope = { id: 'all', words: corpus.words };
   const selectedWords = getWordSetWords(wordSet, corpus);
   const [scope, setScope] = useState(corpusScope);
-  const { query, setQuery, matches } = useWordSearch(scope.words);
+  const { query, setQuery, matches } = useSearchQuery(scope.words);
 
   function showAllWords(): void {
     setScope(corpusScope);

@@ -61,9 +61,9 @@ export const wordSearchDefinition: GameDefinition<WordSearchBoard, WordSearchAct
   boardCount: 1,
   isWordUsable,
 
-  /** If no puzzle can be generated, the longest word is swapped for the next spare word. */
-  createBoard(requestedWords, { spareWords, isTablet, random }) {
-    let candidates = [...requestedWords, ...spareWords];
+  /** If no puzzle can be generated, the longest word is swapped for the next fallback word. */
+  createBoard(requestedWords, { fallbackWords, isTablet, random }) {
+    let candidates = [...requestedWords, ...fallbackWords];
     for (let swapCount = 0; swapCount <= MAX_WORD_SWAPS; swapCount += 1) {
       const words = takeDistinctWords(candidates, WORD_COUNT);
       if (words.length < WORD_COUNT) {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { sortByHeadword } from '@/lib/museum/exhibits';
+import { sortByHeadword } from '@/lib/museum/entries';
 import { removeStressMarks } from '@/lib/text/normalize';
 import { getTextContent, pressButton, pressElement, typeText } from '@/test/support/interactions';
 import { createTestServices, renderApp } from '@/test/support/render-app';

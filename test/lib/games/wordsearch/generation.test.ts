@@ -12,7 +12,7 @@ import { corpus } from '@/test/support/shipped-corpus';
 fc.configureGlobal({ seed: 1, numRuns: 100 });
 
 function createBoard(words, { seed = 1, ...overrides } = {}) {
-  const context = { ...createSelectionContext({ seed }), spareWords: [], ...overrides };
+  const context = { ...createSelectionContext({ seed }), fallbackWords: [], ...overrides };
   return wordSearchDefinition.createBoard(words, { ...context, origin: 'hub', boardIndex: 0 });
 }
 
@@ -105,15 +105,15 @@ test.each(corpus.quests.filter(({ gameType }) => gameType === 'wordsearch'))(
   },
 );
 
-test('a word that does not fit is swapped for a spare word', () => {
-  const spareWords = createWords('гридь');
+test('a word that does not fit is swapped for a fallback word', () => {
+  const fallbackWords = createWords('гридь');
 
-  const board = createBoard([...createWords('столоначальник'), ...fiveWords], { spareWords });
+  const board = createBoard([...createWords('столоначальник'), ...fiveWords], { fallbackWords });
 
-  expect(board.words).toEqual([...fiveWords, ...spareWords]);
+  expect(board.words).toEqual([...fiveWords, ...fallbackWords]);
 });
 
-test('a word that does not fit gives no board if there is no spare word', () => {
+test('a word that does not fit gives no board if there is no fallback word', () => {
   expect(createBoard([...createWords('столоначальник'), ...fiveWords])).toBeNull();
 });
 
@@ -127,7 +127,7 @@ test('the retries on a pool that cannot fit do not grow with the pool', () => {
       callCount += 1;
       return 0.5;
     };
-    createBoard(pool.slice(0, 6), { spareWords: pool.slice(6), random });
+    createBoard(pool.slice(0, 6), { fallbackWords: pool.slice(6), random });
     return callCount;
   }
 

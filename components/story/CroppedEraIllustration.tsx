@@ -6,7 +6,7 @@ import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import type { EraId } from '@/lib/corpus/types';
 import type { Size } from '@/lib/geometry';
 
-interface EraLandmarkProps {
+interface CroppedEraIllustrationProps {
   eraId: EraId;
   /** Sets the frame, which the picture covers. */
   style: StyleProp<ViewStyle>;
@@ -21,21 +21,24 @@ const FOCUS_FRACTIONS: Record<EraId, number> = {
   'twentieth-century': 0.25,
 };
 
-function getPictureBounds(frame: Size, focusFraction: number): ViewStyle {
+function getIllustrationBounds(frame: Size, focusFraction: number): ViewStyle {
   const width = Math.max(frame.width, frame.height * ILLUSTRATION_ASPECT_RATIO);
   const centeredLeft = frame.width / 2 - width * focusFraction;
   return { width, left: Math.min(0, Math.max(centeredLeft, frame.width - width)) };
 }
 
 /** An era's illustration, cropped around its main subject to fit a narrow frame. */
-export function EraLandmark({ eraId, style }: EraLandmarkProps): ReactElement {
+export function CroppedEraIllustration({
+  eraId,
+  style,
+}: CroppedEraIllustrationProps): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
   return (
     <View onLayout={handleLayout} style={[styles.frame, style]}>
       {size && (
         <EraIllustration
           eraId={eraId}
-          style={[styles.picture, getPictureBounds(size, FOCUS_FRACTIONS[eraId])]}
+          style={[styles.illustration, getIllustrationBounds(size, FOCUS_FRACTIONS[eraId])]}
         />
       )}
     </View>
@@ -44,5 +47,5 @@ export function EraLandmark({ eraId, style }: EraLandmarkProps): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
-  picture: { position: 'absolute', top: 0, bottom: 0 },
+  illustration: { position: 'absolute', top: 0, bottom: 0 },
 });

@@ -6,14 +6,14 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Disc } from '@/components/ui/Disc';
 import { usePalette } from '@/hooks/useAppearance';
 
-interface ExhibitMarkProps {
+interface EntryMarkProps {
   type: 'learned' | 'favourite';
   style?: StyleProp<ViewStyle>;
 }
 
 const MARK_SIZE_DP = 24;
 
-export function ExhibitMark({ type, style }: ExhibitMarkProps): ReactElement {
+export function EntryMark({ type, style }: EntryMarkProps): ReactElement {
   const palette = usePalette();
   return type === 'learned' ? (
     <Disc size={MARK_SIZE_DP} color={palette.reward} style={style}>

@@ -1,4 +1,4 @@
-import { selectExhibits, sortByHeadword } from '@/lib/museum/exhibits';
+import { selectMuseumEntries, sortByHeadword } from '@/lib/museum/entries';
 import { createProgress } from '@/test/support/selection-context';
 import { corpus } from '@/test/support/shipped-corpus';
 
@@ -11,8 +11,8 @@ const wordProgress = createProgress({
   [learnedWord.id]: { collected: true, learned: true },
 }).words;
 
-function selectWithOptions(options: Partial<Parameters<typeof selectExhibits>[1]>) {
-  return selectExhibits(words, {
+function selectWithOptions(options: Partial<Parameters<typeof selectMuseumEntries>[1]>) {
+  return selectMuseumEntries(words, {
     wordProgress,
     filter: 'all',
     isDictionaryMode: false,
@@ -22,13 +22,13 @@ function selectWithOptions(options: Partial<Parameters<typeof selectExhibits>[1]
 }
 
 test('a word is hidden unless it is collected or a favourite', () => {
-  const statuses = selectWithOptions({}).exhibits.map(({ status }) => status);
+  const statuses = selectWithOptions({}).entries.map(({ status }) => status);
 
   expect(statuses).toEqual(['hidden', 'hidden', 'readable', 'collected', 'learned']);
 });
 
 test('dictionary mode makes hidden words readable', () => {
-  const statuses = selectWithOptions({ isDictionaryMode: true }).exhibits.map(
+  const statuses = selectWithOptions({ isDictionaryMode: true }).entries.map(
     ({ status }) => status,
   );
 
@@ -40,13 +40,13 @@ test.each([
   ['learned', [learnedWord]],
   ['favourite', [favouriteWord]],
 ] as const)('the %s filter keeps only words with that flag', (filter, expected) => {
-  expect(selectWithOptions({ filter }).exhibits.map(({ word }) => word)).toEqual(expected);
+  expect(selectWithOptions({ filter }).entries.map(({ word }) => word)).toEqual(expected);
 });
 
 test('a search counts hidden words instead of listing them', () => {
-  const { exhibits, hiddenMatchCount } = selectWithOptions({ isSearching: true });
+  const { entries, hiddenMatchCount } = selectWithOptions({ isSearching: true });
 
-  expect(exhibits.map(({ word }) => word)).toEqual([favouriteWord, collectedWord, learnedWord]);
+  expect(entries.map(({ word }) => word)).toEqual([favouriteWord, collectedWord, learnedWord]);
   expect(hiddenMatchCount).toBe(2);
 });
 

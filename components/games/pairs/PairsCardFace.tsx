@@ -25,7 +25,7 @@ import type { Size } from '@/lib/geometry';
 import { fitMeaningFontSize, MEANING_LINE_HEIGHT_EM } from './meaning-metrics';
 import { CARD_BORDER_DP, getCardPadding, getTextBoxSize } from './pairs-layout';
 
-export interface CardFaceProps {
+export interface PairsCardFaceProps {
   card: PairsCard;
   status: CardStatus;
   size: Size;
@@ -92,7 +92,7 @@ function MeaningContent({ word, status, size }: ContentProps): ReactElement {
 }
 
 /** The side of a card with its text. A corner mark shows a verdict or a mismatch without colour. */
-export function CardFace({ card, status, size }: CardFaceProps): ReactElement {
+export function PairsCardFace({ card, status, size }: PairsCardFaceProps): ReactElement {
   const palette = usePalette();
   const statusStyles = useStatusStyles();
   const itemStatus = ITEM_STATUSES[status];

@@ -8,16 +8,16 @@ import { Touchable } from '@/components/ui/Touchable';
 import { Headword } from '@/components/word/Headword';
 import { RADIUS, SPACING } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
-import { useExhibitLabel } from '@/hooks/museum/useExhibitLabel';
+import { useEntryLabel } from '@/hooks/museum/useEntryLabel';
 import { usePalette } from '@/hooks/useAppearance';
-import { getFirstLetter, type Exhibit } from '@/lib/museum/exhibits';
+import { getFirstLetter, type MuseumEntry } from '@/lib/museum/entries';
 import { MAX_TILE_FONT_SCALE } from '@/lib/museum/grid-layout';
 
-import { ExhibitMark } from './ExhibitMark';
+import { EntryMark } from './EntryMark';
 
-interface ExhibitTileProps extends Exhibit {
+interface EntryTileProps extends MuseumEntry {
   width: number;
-  onPress: (exhibit: Exhibit) => void;
+  onPress: (entry: MuseumEntry) => void;
 }
 
 /** Border width plus padding, which is the same for every status. */
@@ -25,15 +25,15 @@ const FRAME_WIDTH_DP = 6;
 const MAX_ARTWORK_HEIGHT_DP = 108;
 
 /** An arched tile: a word's icon and headword, or its silhouette and first letter. */
-export const ExhibitTile = memo(function ExhibitTile({
+export const EntryTile = memo(function EntryTile({
   width,
   onPress,
-  ...exhibit
-}: ExhibitTileProps): ReactElement {
+  ...entry
+}: EntryTileProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const label = useExhibitLabel(exhibit);
-  const { word, status, isFavourite } = exhibit;
+  const label = useEntryLabel(entry);
+  const { word, status, isFavourite } = entry;
   const { foreground, container } = palette.eras[word.eraId];
   const isCollected = status === 'collected' || status === 'learned';
   const artworkHeight = Math.min(Math.round(width * 0.8), MAX_ARTWORK_HEIGHT_DP);
@@ -47,7 +47,7 @@ export const ExhibitTile = memo(function ExhibitTile({
     <Touchable
       aria-label={label}
       pressedScale={0.95}
-      onPress={() => onPress(exhibit)}
+      onPress={() => onPress(entry)}
       style={[
         styles.tile,
         createArchStyle(width, RADIUS.button),
@@ -78,8 +78,8 @@ export const ExhibitTile = memo(function ExhibitTile({
           <Headword word={word} maxFontSize={16} {...textProps} />
         )}
       </View>
-      {isFavourite && <ExhibitMark type="favourite" style={styles.favouriteMark} />}
-      {status === 'learned' && <ExhibitMark type="learned" style={styles.learnedMark} />}
+      {isFavourite && <EntryMark type="favourite" style={styles.favouriteMark} />}
+      {status === 'learned' && <EntryMark type="learned" style={styles.learnedMark} />}
     </Touchable>
   );
 });

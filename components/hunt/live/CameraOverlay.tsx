@@ -14,7 +14,7 @@ import { Radar } from './Radar';
 import { Scene } from './Scene';
 import { TurnButton } from './TurnButton';
 
-interface ViewfinderProps {
+interface CameraOverlayProps {
   tracker: TrackerResult;
 }
 
@@ -31,7 +31,7 @@ function VisualHint({ mode }: { mode: TrackingMode }): ReactElement | null {
 }
 
 /** Everything that is drawn over the camera image. The sensors run while it is mounted. */
-export function Viewfinder({ tracker }: ViewfinderProps): ReactElement {
+export function CameraOverlay({ tracker }: CameraOverlayProps): ReactElement {
   const { t } = useTranslation();
   const pose = useSharedPose();
   const mode = useSensorTracking(tracker);

@@ -6,7 +6,7 @@ export const MUSEUM_FILTERS = ['all', 'collected', 'learned', 'favourite'] as co
 export type MuseumFilter = (typeof MUSEUM_FILTERS)[number];
 
 /** A word as the museum shows it. */
-export interface Exhibit {
+export interface MuseumEntry {
   word: Word;
   /** `hidden` is a silhouette. `readable` shows a word that is not collected. */
   status: 'hidden' | 'readable' | 'collected' | 'learned';
@@ -20,9 +20,9 @@ interface SelectionOptions {
   isSearching: boolean;
 }
 
-export interface ExhibitSelection {
-  exhibits: Exhibit[];
-  /** Number of search matches omitted from `exhibits` because they are hidden. */
+export interface EntrySelection {
+  entries: MuseumEntry[];
+  /** Number of search matches omitted from `entries` because they are hidden. */
   hiddenMatchCount: number;
 }
 
@@ -37,7 +37,10 @@ export function getFirstLetter(word: Word): string {
   return word.headword.charAt(0).toUpperCase();
 }
 
-function getStatus(stored: WordProgress | undefined, isDictionaryMode: boolean): Exhibit['status'] {
+function getEntryStatus(
+  stored: WordProgress | undefined,
+  isDictionaryMode: boolean,
+): MuseumEntry['status'] {
   if (stored?.collected) {
     return stored.learned ? 'learned' : 'collected';
   }
@@ -45,20 +48,18 @@ function getStatus(stored: WordProgress | undefined, isDictionaryMode: boolean):
   return isDictionaryMode || stored?.favourite ? 'readable' : 'hidden';
 }
 
-/** Returns the exhibits of the `words` that pass `filter`, in order. A search omits hidden ones. */
-export function selectExhibits(
+/** Returns the entries of the `words` that pass `filter`, in order. A search omits hidden ones. */
+export function selectMuseumEntries(
   words: readonly Word[],
   { wordProgress, filter, isDictionaryMode, isSearching }: SelectionOptions,
-): ExhibitSelection {
+): EntrySelection {
   const candidates = words
     .filter((word) => filter === 'all' || wordProgress[word.id]?.[filter])
     .map((word) => ({
       word,
-      status: getStatus(wordProgress[word.id], isDictionaryMode),
+      status: getEntryStatus(wordProgress[word.id], isDictionaryMode),
       isFavourite: wordProgress[word.id]?.favourite ?? false,
     }));
-  const exhibits = isSearching
-    ? candidates.filter(({ status }) => status !== 'hidden')
-    : candidates;
-  return { exhibits, hiddenMatchCount: candidates.length - exhibits.length };
+  const entries = isSearching ? candidates.filter(({ status }) => status !== 'hidden') : candidates;
+  return { entries, hiddenMatchCount: candidates.length - entries.length };
 }

@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import type { Word } from '@/lib/corpus/types';
 import { searchWords } from '@/lib/search/search-words';
 
-interface WordSearch {
+interface SearchQueryState {
   query: string;
   setQuery: (query: string) => void;
   /** Best first. Follows `query` after a delay, and is the `words` array itself for a blank query. */
@@ -13,7 +13,7 @@ interface WordSearch {
 const DEBOUNCE_DELAY_MS = 150;
 
 /** Holds a search field's text and its matches among `words`, which must have a stable identity. */
-export function useWordSearch(words: readonly Word[]): WordSearch {
+export function useSearchQuery(words: readonly Word[]): SearchQueryState {
   const [query, setQuery] = useState('');
   const [debouncedQuery, setDebouncedQuery] = useState('');
 

@@ -1,18 +1,18 @@
 import { useMemo, useState } from 'react';
 
 import { useCorpus, useProgress } from '@/hooks/useProgress';
-import { useWordSearch } from '@/hooks/useWordSearch';
+import { useSearchQuery } from '@/hooks/useSearchQuery';
 import type { EraId, Word } from '@/lib/corpus/types';
 import {
-  type ExhibitSelection,
-  type MuseumFilter,
-  selectExhibits,
+  selectMuseumEntries,
   sortByHeadword,
-} from '@/lib/museum/exhibits';
+  type EntrySelection,
+  type MuseumFilter,
+} from '@/lib/museum/entries';
 
 import { useDictionaryMode } from './useDictionaryMode';
 
-export interface MuseumState extends ExhibitSelection {
+export interface MuseumState extends EntrySelection {
   query: string;
   filter: MuseumFilter;
   isSearching: boolean;
@@ -26,19 +26,19 @@ export interface MuseumState extends ExhibitSelection {
   showHall: (eraId: EraId) => void;
 }
 
-/** Holds the museum's query and filter, and derives the exhibits to show. */
-export function useMuseum(): MuseumState {
+/** Holds the museum's query and filter, and derives the entries to show. */
+export function useMuseumState(): MuseumState {
   const corpus = useCorpus();
   const wordProgress = useProgress((progress) => progress.words);
   const { isDictionaryMode } = useDictionaryMode();
   const sortedWords = useMemo(() => sortByHeadword(corpus.words), [corpus]);
-  const { query, setQuery, matches } = useWordSearch(sortedWords);
+  const { query, setQuery, matches } = useSearchQuery(sortedWords);
   const [filter, setFilter] = useState<MuseumFilter>('all');
   const [scrollRequest, setScrollRequest] = useState<MuseumState['scrollRequest']>(null);
 
   const isSearching = matches !== sortedWords;
   const selection = useMemo(
-    () => selectExhibits(matches, { wordProgress, filter, isDictionaryMode, isSearching }),
+    () => selectMuseumEntries(matches, { wordProgress, filter, isDictionaryMode, isSearching }),
     [matches, wordProgress, filter, isDictionaryMode, isSearching],
   );
 

@@ -13,7 +13,7 @@ import { takeDistinctWords } from '@/lib/games/synonyms';
 import { filterWords, type WordFilter } from '@/lib/games/word-filter';
 import { getWordPool } from '@/lib/games/word-pool';
 
-interface WordShortfallProps {
+interface WordRequirementProps {
   gameType: GameType;
   /** A filter under which `gameType` has too few words. */
   filter: WordFilter;
@@ -22,7 +22,7 @@ interface WordShortfallProps {
 const SLOT_SIZE_DP = 40;
 
 /** Shows one slot per word that a game needs, filled with the words that it can use. */
-export function WordShortfall({ gameType, filter }: WordShortfallProps): ReactElement {
+export function WordRequirement({ gameType, filter }: WordRequirementProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const context = usePoolContext();

@@ -11,7 +11,7 @@ import { createStyleHook } from '@/hooks/create-style-hook';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import type { PairsBoard } from '@/lib/games/pairs';
 
-interface PairsTallyProps {
+interface PairsProgressRowProps {
   board: PairsBoard;
 }
 
@@ -19,7 +19,7 @@ interface PairsTallyProps {
  * The icons of the matched words and the move count. It is tall enough that the panel which ends
  * the board covers this row and no card.
  */
-export function PairsTally({ board }: PairsTallyProps): ReactElement {
+export function PairsProgressRow({ board }: PairsProgressRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isTablet, isCompactHeight } = useWindowClass();

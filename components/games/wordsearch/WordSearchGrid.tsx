@@ -10,13 +10,13 @@ import { GridHighlights } from './GridHighlights';
 import { LetterCells } from './LetterCells';
 import { GRID_INSET_DP } from './wordsearch-layout';
 
-interface LetterGridProps {
+interface WordSearchGridProps {
   board: WordSearchBoard;
   cellSize: number;
   selection: GridSelection;
 }
 
-export function LetterGrid({ board, cellSize, selection }: LetterGridProps): ReactElement {
+export function WordSearchGrid({ board, cellSize, selection }: WordSearchGridProps): ReactElement {
   const sideLength = cellSize * board.grid.size;
   return (
     <Card style={styles.card}>

@@ -6,12 +6,12 @@ import { useCorpus, useProgress } from '@/hooks/useProgress';
 import type { Chapter } from '@/lib/corpus/types';
 import { countWords } from '@/lib/progress/word-rules';
 
-interface TotalTilesProps {
+interface ChapterTotalTilesProps {
   chapters: readonly Chapter[];
 }
 
 /** Counts the finished `chapters`, their words, and how many of those are learned. */
-export function TotalTiles({ chapters }: TotalTilesProps): ReactElement {
+export function ChapterTotalTiles({ chapters }: ChapterTotalTilesProps): ReactElement {
   const { t } = useTranslation();
   const corpus = useCorpus();
   const words = chapters.flatMap(({ id }) => corpus.getChapterWords(id));

@@ -11,7 +11,7 @@ import { ConnectScene, QuizScene, TimelineScene } from './matching-scenes';
 
 export type ArtworkName = GameType | 'wordSets';
 
-interface HubArtworkProps {
+interface GameArtworkProps {
   name: ArtworkName;
   /** Sets the frame. The scene is centred and scaled to fit it. */
   style: StyleProp<ViewStyle>;
@@ -29,7 +29,10 @@ const ARTWORKS: Record<ArtworkName, { Scene: ComponentType; tint: EraId }> = {
   wordSets: { Scene: WordSetsScene, tint: 'imperial' },
 };
 
-export const HubArtwork = memo(function HubArtwork({ name, style }: HubArtworkProps): ReactElement {
+export const GameArtwork = memo(function GameArtwork({
+  name,
+  style,
+}: GameArtworkProps): ReactElement {
   const { Scene, tint } = ARTWORKS[name];
   const backgroundColor = usePalette().eras[tint].container;
   return (

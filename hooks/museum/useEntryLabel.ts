@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { type Exhibit, getFirstLetter } from '@/lib/museum/exhibits';
+import { getFirstLetter, type MuseumEntry } from '@/lib/museum/entries';
 
-/** Returns the screen-reader label of an exhibit. A hidden one discloses only its first letter. */
-export function useExhibitLabel({ word, status, isFavourite }: Exhibit): string {
+/** Returns the screen-reader label of an entry. A hidden one discloses only its first letter. */
+export function useEntryLabel({ word, status, isFavourite }: MuseumEntry): string {
   const { t } = useTranslation();
   if (status === 'hidden') {
     return t('museum.status.hidden', { letter: getFirstLetter(word) });

@@ -12,16 +12,16 @@ import { FixedTheme } from './FixedTheme';
 
 export const CARD_SIZE_DP = { width: 152, height: 124 } as const;
 
-interface CardFaceProps {
+interface HuntCardFaceProps {
   wordId: string;
   isGlowing?: boolean;
 }
 
 /** A word on a piece of birch bark, which is light in both themes. */
-export const CardFace = memo(function CardFace({
+export const HuntCardFace = memo(function HuntCardFace({
   wordId,
   isGlowing = false,
-}: CardFaceProps): ReactElement {
+}: HuntCardFaceProps): ReactElement {
   const word = useCorpus().getWord(wordId);
   return (
     <FixedTheme themeName="light">

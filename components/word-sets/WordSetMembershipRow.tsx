@@ -10,12 +10,12 @@ import { useProgress } from '@/hooks/useProgress';
 
 import { MembershipSheet } from './MembershipSheet';
 
-interface AddToWordSetButtonProps {
+interface WordSetMembershipRowProps {
   wordId: string;
 }
 
 /** A card row that counts the sets containing `wordId` and opens the sheet that edits them. */
-export function AddToWordSetButton({ wordId }: AddToWordSetButtonProps): ReactElement {
+export function WordSetMembershipRow({ wordId }: WordSetMembershipRowProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const wordSetCount = useProgress(
