@@ -3,9 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TEXT_STYLES, type TextVariant } from '@/constants/typography';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
-import { estimateWordWidthEm } from '@/lib/text/text-width';
+import { estimateSerifWidthEm } from '@/lib/text/text-width';
 
-import { AppText, type AppTextProps, getMaxFontScale } from './AppText';
+import { AppText, getMaxFontScale, type AppTextProps } from './AppText';
 
 export interface FittedWordProps extends Omit<AppTextProps, 'children'> {
   text: string;
@@ -27,7 +27,7 @@ export function FittedWord({
   const { fontScale } = useWindowDimensions();
   const fontSize = Math.min(
     maxFontSize * Math.min(fontScale, maxFontSizeMultiplier ?? getMaxFontScale(variant)),
-    size ? Math.floor(size.width / estimateWordWidthEm(text)) : Infinity,
+    size ? Math.floor(size.width / estimateSerifWidthEm(text)) : Infinity,
   );
   const lineHeight = (fontSize * TEXT_STYLES[variant].lineHeight) / TEXT_STYLES[variant].fontSize;
   return (

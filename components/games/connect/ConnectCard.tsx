@@ -1,18 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import {
-  fitMeaningFontSize,
-  MEANING_LINE_HEIGHT_EM,
-} from '@/components/games/pairs/meaning-metrics';
+import { FittedMeaning } from '@/components/games/shared/FittedMeaning';
 import {
   hasVerdict,
   STATUS_TEXT_COLORS,
   useStatusStyles,
   type ItemStatus,
 } from '@/components/games/shared/item-status';
-import { AppText } from '@/components/ui/AppText';
 import { Shake } from '@/components/ui/motion/Shake';
 import { Touchable } from '@/components/ui/Touchable';
 import { Headword } from '@/components/word/Headword';
@@ -47,7 +43,6 @@ export function ConnectCard({
   const language = useLanguage();
   const statusStyles = useStatusStyles();
   const { isTablet, isCompactHeight } = useWindowClass();
-  const { fontScale } = useWindowDimensions();
   const text = column === 'word' ? word.headword : word.meaning[language];
   const textProps = {
     testID: `connect-${column}-text`,
@@ -59,11 +54,6 @@ export function ConnectCard({
     height: frame.height - EDGE_HEIGHT_DP - BORDER_WIDTH_DP,
   };
   const phoneFontSize = isCompactHeight ? 13 : 15;
-  const meaningFontSize = fitMeaningFontSize(
-    word.meaning[language],
-    textBox,
-    (isTablet ? 22 : phoneFontSize) * fontScale,
-  );
   const pair = { headword: word.headword, meaning: word.meaning[language] };
   return (
     <Shake errorCount={wrongLineCount} style={[styles.frame, frame]}>
@@ -86,16 +76,12 @@ export function ConnectCard({
             {...textProps}
           />
         ) : (
-          <AppText
-            allowFontScaling={false}
-            style={{
-              fontSize: meaningFontSize,
-              lineHeight: meaningFontSize * MEANING_LINE_HEIGHT_EM,
-            }}
+          <FittedMeaning
+            word={word}
+            box={textBox}
+            maxFontSize={isTablet ? 22 : phoneFontSize}
             {...textProps}
-          >
-            {text}
-          </AppText>
+          />
         )}
       </Touchable>
     </Shake>

@@ -2,7 +2,7 @@ import { SPACING } from '@/constants/dimensions';
 import type { Word } from '@/lib/corpus/types';
 import type { ConnectBoard } from '@/lib/games/connect';
 import { getFrameCenter, getRowFrame, type Frame, type Point, type Size } from '@/lib/geometry';
-import { estimateWordWidthEm } from '@/lib/text/text-width';
+import { estimateSerifWidthEm } from '@/lib/text/text-width';
 
 export type ConnectColumn = 'word' | 'meaning';
 
@@ -27,7 +27,7 @@ export function getCardLayout(
   word: Word,
 ): CardLayout {
   const hasLongWord = board.words.some(
-    ({ headword }) => estimateWordWidthEm(headword) > LONG_WORD_WIDTH_EM,
+    ({ headword }) => estimateSerifWidthEm(headword) > LONG_WORD_WIDTH_EM,
   );
   const widthClass = hasLongWord ? 'longWords' : 'normal';
   const gutterLeft = Math.round(width * WORD_WIDTH_FRACTIONS[widthClass]);

@@ -1,7 +1,8 @@
 import EqualNot from 'lucide-react-native/icons/equal-not';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { FittedMeaning } from '@/components/games/shared/FittedMeaning';
 import {
   hasVerdict,
   STATUS_TEXT_COLORS,
@@ -9,20 +10,17 @@ import {
   type ItemStatus,
 } from '@/components/games/shared/item-status';
 import { VerdictMark } from '@/components/games/shared/VerdictMark';
-import { AppText } from '@/components/ui/AppText';
 import { Disc } from '@/components/ui/Disc';
 import { Entrance } from '@/components/ui/motion/Entrance';
 import { Pictogram } from '@/components/ui/Pictogram';
 import { Headword } from '@/components/word/Headword';
 import { EDGE_HEIGHT_DP, RADIUS, SPACING } from '@/constants/dimensions';
 import { usePalette } from '@/hooks/useAppearance';
-import { useLanguage } from '@/hooks/useLanguage';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import type { Word } from '@/lib/corpus/types';
 import type { CardStatus, PairsCard } from '@/lib/games/pairs';
 import type { Size } from '@/lib/geometry';
 
-import { fitMeaningFontSize, MEANING_LINE_HEIGHT_EM } from './meaning-metrics';
 import { CARD_BORDER_DP, getCardPadding, getTextBoxSize } from './pairs-layout';
 
 export interface PairsCardFaceProps {
@@ -74,20 +72,15 @@ function HeadwordContent({ word, status, size }: ContentProps): ReactElement {
 }
 
 function MeaningContent({ word, status, size }: ContentProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
   const { isTablet } = useWindowClass();
-  const meaning = word.meaning[useLanguage()];
-  const maxFontSize = (isTablet ? 21 : 15) * fontScale;
-  const fontSize = fitMeaningFontSize(meaning, getTextBoxSize(size), maxFontSize);
   return (
-    <AppText
+    <FittedMeaning
+      word={word}
+      box={getTextBoxSize(size)}
+      maxFontSize={isTablet ? 21 : 15}
       color={STATUS_TEXT_COLORS[status]}
-      allowFontScaling={false}
       isCentered
-      style={{ fontSize, lineHeight: fontSize * MEANING_LINE_HEIGHT_EM }}
-    >
-      {meaning}
-    </AppText>
+    />
   );
 }
 

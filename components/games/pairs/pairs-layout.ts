@@ -1,9 +1,7 @@
 import { EDGE_HEIGHT_DP, SPACING } from '@/constants/dimensions';
 import type { Language, Word } from '@/lib/corpus/types';
 import type { Size } from '@/lib/geometry';
-import { estimateWordWidthEm } from '@/lib/text/text-width';
-
-import { estimateMinWidthEm } from './meaning-metrics';
+import { estimateSansWidthEm, estimateSerifWidthEm } from '@/lib/text/text-width';
 
 interface PairsLayout {
   cardSize: Size;
@@ -36,8 +34,8 @@ export function chooseColumnCount(window: Size, words: Word[], language: Languag
   const portraitWidth = Math.min(window.width, window.height) - 2 * SPACING.lg;
   const textWidth = getTextWidth((portraitWidth - 2 * SPACING.sm) / 3);
   const widthsEm = words.flatMap((word) => [
-    estimateWordWidthEm(word.headword),
-    estimateMinWidthEm(word.meaning[language]),
+    estimateSerifWidthEm(word.headword),
+    ...word.meaning[language].split(' ').map(estimateSansWidthEm),
   ]);
   return Math.max(...widthsEm) * MIN_FONT_SIZE <= textWidth ? 3 : 2;
 }

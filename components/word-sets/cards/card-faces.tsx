@@ -12,9 +12,9 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useCorpus } from '@/hooks/useProgress';
 import type { Word } from '@/lib/corpus/types';
 import type { Size } from '@/lib/geometry';
+import { fitFlipCardFontSize, FLIP_CARD_LINE_HEIGHT_EM } from '@/lib/text/font-size';
 import { addStressMark } from '@/lib/text/stress';
 import { transliterateWord } from '@/lib/text/transliterate';
-import { CARD_LINE_HEIGHT_EM, fitFontSize } from '@/lib/word-sets/card-font-size';
 
 interface CardFaceProps {
   word: Word;
@@ -50,13 +50,13 @@ function CardText({
     width: cardSize.width - 2 * CARD_PADDING_DP,
     height: cardSize.height * heightFraction,
   };
-  const fontSize = fitFontSize(text, box, getShorterSide(cardSize) * fontSizeFraction);
+  const fontSize = fitFlipCardFontSize(text, box, getShorterSide(cardSize) * fontSizeFraction);
   return (
     <AppText
       variant="title"
       isCentered
       allowFontScaling={false}
-      style={[styles.text, { fontSize, lineHeight: fontSize * CARD_LINE_HEIGHT_EM }, style]}
+      style={[styles.text, { fontSize, lineHeight: fontSize * FLIP_CARD_LINE_HEIGHT_EM }, style]}
       {...textProps}
     >
       {text}

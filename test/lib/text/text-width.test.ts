@@ -1,7 +1,7 @@
 import { openSync } from 'fontkit';
 
 import { addStressMark } from '@/lib/text/stress';
-import { estimateWordWidthEm } from '@/lib/text/text-width';
+import { estimateSerifWidthEm } from '@/lib/text/text-width';
 import { corpus } from '@/test/support/shipped-corpus';
 
 test('no shipped headword is wider in Noto Serif Bold than its estimate', () => {
@@ -11,7 +11,7 @@ test('no shipped headword is wider in Noto Serif Bold than its estimate', () => 
   const texts = corpus.words.map((word) => addStressMark(word.headword, word.stressIndex));
 
   const underestimated = texts.filter(
-    (text) => font.layout(text).advanceWidth / font.unitsPerEm > estimateWordWidthEm(text),
+    (text) => font.layout(text).advanceWidth / font.unitsPerEm > estimateSerifWidthEm(text),
   );
 
   expect(underestimated).toEqual([]);

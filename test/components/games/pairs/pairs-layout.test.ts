@@ -1,15 +1,12 @@
 import { openSync } from 'fontkit';
 
 import {
-  fitMeaningFontSize,
-  MEANING_LINE_HEIGHT_EM,
-} from '@/components/games/pairs/meaning-metrics';
-import {
   chooseColumnCount,
   computePairsLayout,
   getTextBoxSize,
 } from '@/components/games/pairs/pairs-layout';
 import { LANGUAGES } from '@/lib/corpus/types';
+import { fitMeaningFontSize, MEANING_LINE_HEIGHT_EM } from '@/lib/text/font-size';
 import { corpus } from '@/test/support/shipped-corpus';
 
 /** The size of a meaning with system text at 200%. */
