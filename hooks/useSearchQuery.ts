@@ -1,7 +1,9 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { Word } from '@/lib/corpus/types';
 import { searchWords } from '@/lib/search/search-words';
+
+import { useDebouncedValue } from './useDebouncedValue';
 
 interface SearchQueryState {
   query: string;
@@ -15,13 +17,9 @@ const DEBOUNCE_DELAY_MS = 150;
 /** Holds a search field's text and its matches among `words`, which must have a stable identity. */
 export function useSearchQuery(words: readonly Word[]): SearchQueryState {
   const [query, setQuery] = useState('');
-  const [debouncedQuery, setDebouncedQuery] = useState('');
 
   // A timer is used because `useDeferredValue` can delay typed letters by seconds on iOS.
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedQuery(query), DEBOUNCE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [query]);
+  const debouncedQuery = useDebouncedValue(query, DEBOUNCE_DELAY_MS, '');
 
   const matches = useMemo(() => searchWords(words, debouncedQuery), [words, debouncedQuery]);
   return { query, setQuery, matches };

@@ -1,12 +1,12 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import licenseCatalog from '@/assets/generated/licenses.json';
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SPACING } from '@/constants/dimensions';
 import type { LicenseEntry } from '@/lib/profile/license-catalog';
 
@@ -24,12 +24,8 @@ function LicenseRow({ entry, onSelect }: LicenseRowProps): ReactElement {
   return <ListRow title={entry.name} subtitle={entry.license} onPress={() => onSelect(entry)} />;
 }
 
-function SectionHeading({ title }: { title: string }): ReactElement {
-  return (
-    <AppText role="heading" variant="overline" color="textMuted" style={styles.heading}>
-      {title}
-    </AppText>
-  );
+function CreditHeading({ title }: { title: string }): ReactElement {
+  return <SectionHeading style={styles.heading}>{title}</SectionHeading>;
 }
 
 export function LicensesScreen(): ReactElement {
@@ -47,17 +43,17 @@ export function LicensesScreen(): ReactElement {
         )}
         ListHeaderComponent={
           <View style={styles.header}>
-            <SectionHeading title={t('about.licenses.sections.artwork')} />
+            <CreditHeading title={t('about.licenses.sections.artwork')} />
             <CreditGroup credits={ARTWORK_CREDITS} />
-            <SectionHeading title={t('about.licenses.sections.references')} />
+            <CreditHeading title={t('about.licenses.sections.references')} />
             <CreditGroup credits={REFERENCE_CREDITS} />
-            <SectionHeading title={t('about.licenses.sections.fonts')} />
+            <CreditHeading title={t('about.licenses.sections.fonts')} />
             <RowGroup>
               {licenseCatalog.fonts.map((font) => (
                 <LicenseRow key={font.name} entry={font} onSelect={setSelectedEntry} />
               ))}
             </RowGroup>
-            <SectionHeading title={t('about.licenses.sections.packages')} />
+            <CreditHeading title={t('about.licenses.sections.packages')} />
           </View>
         }
       />

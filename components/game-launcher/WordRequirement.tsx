@@ -9,9 +9,8 @@ import { createStyleHook } from '@/hooks/create-style-hook';
 import { usePoolContext } from '@/hooks/usePoolContext';
 import type { GameType } from '@/lib/corpus/types';
 import { GAME_DEFINITIONS } from '@/lib/games/definitions';
-import { takeDistinctWords } from '@/lib/games/synonyms';
-import { filterWords, type WordFilter } from '@/lib/games/word-filter';
-import { getWordPool } from '@/lib/games/word-pool';
+import type { WordFilter } from '@/lib/games/word-filter';
+import { countFilterMatches, getCountedWords, getWordPool } from '@/lib/games/word-pool';
 
 interface WordRequirementProps {
   gameType: GameType;
@@ -26,11 +25,9 @@ export function WordRequirement({ gameType, filter }: WordRequirementProps): Rea
   const { t } = useTranslation();
   const styles = useStyles();
   const context = usePoolContext();
-  const { minimumWordCount, wordsPerBoard } = GAME_DEFINITIONS[gameType];
-  const pool = getWordPool(gameType, filter, context);
-  // Synonyms cannot share a board, so they fill one slot.
-  const usableWords = wordsPerBoard > 1 ? takeDistinctWords(pool, wordsPerBoard) : pool;
-  const matchCount = filterWords(context.corpus.words, filter, context.progress).length;
+  const { minimumWordCount } = GAME_DEFINITIONS[gameType];
+  const usableWords = getCountedWords(gameType, getWordPool(gameType, filter, context));
+  const matchCount = countFilterMatches(filter, context);
   return (
     <>
       <View aria-hidden style={styles.slots}>

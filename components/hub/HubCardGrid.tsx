@@ -7,6 +7,7 @@ import { useProgress } from '@/hooks/useProgress';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import { GAME_TYPES, type GameType } from '@/lib/corpus/types';
 import type { WordFilter } from '@/lib/games/word-filter';
+import { isEraFilterIgnored } from '@/lib/games/word-pool';
 import { getGameStats } from '@/lib/progress/statistics';
 
 import { HubCard } from './HubCard';
@@ -29,9 +30,9 @@ function GameCell({ gameType, columnCount, filter, onSelectGame }: GameCellProps
   const { t } = useTranslation();
   const gameStats = useProgress((progress) => progress.gameStats);
   const { bestScore, playCount } = getGameStats(gameStats, gameType);
-  const isTimeline = gameType === 'timeline';
+  const hasIgnoredFilter = isEraFilterIgnored(gameType) && (filter.eraId || filter.chapterId);
   // The seventh card spans two columns where it would otherwise leave a gap in the grid.
-  const isWide = isTimeline && (columnCount === 2 || columnCount === 3);
+  const isWide = gameType === GAME_TYPES.at(-1) && (columnCount === 2 || columnCount === 3);
   return (
     <GridCell columnCount={columnCount} columnSpan={isWide ? 2 : 1}>
       <HubCard
@@ -40,7 +41,7 @@ function GameCell({ gameType, columnCount, filter, onSelectGame }: GameCellProps
         subtitle={
           playCount > 0 ? t('hub.stats', { bestScore, count: playCount }) : t('hub.notPlayed')
         }
-        note={isTimeline && (filter.eraId || filter.chapterId) ? t('hub.timelineNote') : undefined}
+        note={hasIgnoredFilter ? t('hub.timelineNote') : undefined}
         isHorizontal={isWide && columnCount === 2}
         onPress={() => onSelectGame(gameType)}
       />

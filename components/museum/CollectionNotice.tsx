@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDictionaryMode } from '@/hooks/museum/useDictionaryMode';
+import { useSetting } from '@/hooks/useSetting';
 import type { MuseumEntry } from '@/lib/museum/entries';
 
 import { MuseumNotice } from './MuseumNotice';
@@ -14,7 +14,7 @@ interface CollectionNoticeProps {
 /** Explains why all `entries` are readable (dictionary mode) or why none is (a new collection). */
 export function CollectionNotice({ entries }: CollectionNoticeProps): ReactElement | null {
   const { t } = useTranslation();
-  const { isDictionaryMode, setDictionaryMode } = useDictionaryMode();
+  const [isDictionaryMode, saveDictionaryMode] = useSetting('isDictionaryMode');
   if (isDictionaryMode) {
     return (
       <MuseumNotice
@@ -22,7 +22,7 @@ export function CollectionNotice({ entries }: CollectionNoticeProps): ReactEleme
         title={t('museum.dictionary.title')}
         message={t('museum.dictionary.status')}
         actionLabel={t('museum.dictionary.disable')}
-        onAction={() => setDictionaryMode(false)}
+        onAction={() => saveDictionaryMode(false)}
       />
     );
   }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDictionaryMode } from '@/hooks/museum/useDictionaryMode';
+import { useSetting } from '@/hooks/useSetting';
 
 import { MuseumNotice } from './MuseumNotice';
 
@@ -12,14 +12,14 @@ interface HiddenMatchesNoticeProps {
 /** Follows the visible search results when `count` hidden words match as well. */
 export function HiddenMatchesNotice({ count }: HiddenMatchesNoticeProps): ReactElement {
   const { t } = useTranslation();
-  const { setDictionaryMode } = useDictionaryMode();
+  const [, saveDictionaryMode] = useSetting('isDictionaryMode');
   return (
     <MuseumNotice
       pictogram="padlock"
       title={t('museum.moreMatches.title', { count })}
       message={t('museum.moreMatches.message')}
       actionLabel={t('museum.moreMatches.action')}
-      onAction={() => setDictionaryMode(true)}
+      onAction={() => saveDictionaryMode(true)}
     />
   );
 }

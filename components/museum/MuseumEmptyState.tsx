@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { StateView } from '@/components/ui/StateView';
-import { useDictionaryMode } from '@/hooks/museum/useDictionaryMode';
 import type { MuseumState } from '@/hooks/museum/useMuseumState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useSetting } from '@/hooks/useSetting';
 import type { MuseumFilter } from '@/lib/museum/entries';
 
 interface MuseumEmptyStateProps {
@@ -28,12 +28,12 @@ function getEmptyReason(museum: MuseumState): EmptyReason {
 /** Says why there are no entries to show, and offers the next step. */
 export function MuseumEmptyState({ museum }: MuseumEmptyStateProps): ReactElement {
   const { t } = useTranslation();
-  const { setDictionaryMode } = useDictionaryMode();
+  const [, saveDictionaryMode] = useSetting('isDictionaryMode');
   const states: Record<EmptyReason, { pictogram: string; onAction: () => void }> = {
     collected: { pictogram: 'greek-temple', onAction: () => router.navigate('/') },
     learned: { pictogram: 'laurels', onAction: () => router.navigate('/games') },
     favourite: { pictogram: 'crowned-heart', onAction: () => museum.changeFilter('all') },
-    hiddenMatches: { pictogram: 'open-book', onAction: () => setDictionaryMode(true) },
+    hiddenMatches: { pictogram: 'open-book', onAction: () => saveDictionaryMode(true) },
     filteredMatches: { pictogram: 'spyglass', onAction: () => museum.changeFilter('all') },
     noMatches: { pictogram: 'magnifying-glass', onAction: () => museum.changeQuery('') },
   };

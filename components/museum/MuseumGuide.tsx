@@ -9,9 +9,9 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { RADIUS, SPACING } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
 import { useCollectionCount } from '@/hooks/museum/useCollectionCount';
-import { useDictionaryMode } from '@/hooks/museum/useDictionaryMode';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useCorpus } from '@/hooks/useProgress';
+import { useSetting } from '@/hooks/useSetting';
 import type { Era, EraId } from '@/lib/corpus/types';
 
 interface MuseumGuideProps {
@@ -37,7 +37,7 @@ export function MuseumGuide({ onSelectHall }: MuseumGuideProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { eras } = useCorpus();
-  const { isDictionaryMode, setDictionaryMode } = useDictionaryMode();
+  const [isDictionaryMode, saveDictionaryMode] = useSetting('isDictionaryMode');
   return (
     <View>
       {eras.map((era) => (
@@ -48,7 +48,7 @@ export function MuseumGuide({ onSelectHall }: MuseumGuideProps): ReactElement {
         title={t('museum.dictionary.title')}
         subtitle={t('museum.dictionary.description')}
         isOn={isDictionaryMode}
-        onChange={setDictionaryMode}
+        onChange={saveDictionaryMode}
       />
     </View>
   );

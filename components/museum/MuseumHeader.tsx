@@ -1,10 +1,11 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { SearchField } from '@/components/ui/SearchField';
@@ -24,7 +25,7 @@ interface MuseumHeaderProps {
 /** The title, count, search field and filters. A wide window has the field in the title row. */
 export function MuseumHeader({ museum, onOpenGuide }: MuseumHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { isTablet, isLandscape, pageMargin } = useWindowClass();
+  const { isTablet, isLandscape } = useWindowClass();
   const collectionCount = useCollectionCount(useCorpus().words);
   const isWide = isTablet || isLandscape;
   const searchField = (
@@ -42,22 +43,18 @@ export function MuseumHeader({ museum, onOpenGuide }: MuseumHeaderProps): ReactE
         )}
       </ScreenTitle>
       {!isWide && searchField}
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={[styles.filters, { marginHorizontal: -pageMargin }]}
-        contentContainerStyle={[styles.chips, { paddingHorizontal: pageMargin }]}
-      >
-        {MUSEUM_FILTERS.map((filter) => (
-          <Chip
-            key={filter}
-            label={t(`museum.filters.${filter}`)}
-            isSelected={filter === museum.filter}
-            onPress={() => museum.changeFilter(filter)}
-          />
-        ))}
-      </ScrollView>
+      <View style={styles.filters}>
+        <ChipRow>
+          {MUSEUM_FILTERS.map((filter) => (
+            <Chip
+              key={filter}
+              label={t(`museum.filters.${filter}`)}
+              isSelected={filter === museum.filter}
+              onPress={() => museum.changeFilter(filter)}
+            />
+          ))}
+        </ChipRow>
+      </View>
     </>
   );
 }
@@ -65,6 +62,5 @@ export function MuseumHeader({ museum, onOpenGuide }: MuseumHeaderProps): ReactE
 const styles = StyleSheet.create({
   inlineSearch: { width: '42%' },
   stackedSearch: { marginTop: SPACING.sm },
-  filters: { flexGrow: 0, marginTop: 6 },
-  chips: { gap: 6 },
+  filters: { marginTop: 6 },
 });

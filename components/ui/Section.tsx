@@ -3,22 +3,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/dimensions';
 
-import { AppText } from './AppText';
+import { SectionHeading } from './SectionHeading';
 
 interface SectionProps {
   title: string;
+  hasTopMargin?: boolean;
   children: ReactNode;
 }
 
-export function Section({ title, children }: SectionProps): ReactElement {
+export function Section({ title, hasTopMargin = true, children }: SectionProps): ReactElement {
   return (
-    <View style={styles.section}>
-      <AppText role="heading" variant="overline" color="textMuted">
-        {title}
-      </AppText>
+    <View style={[styles.section, hasTopMargin && styles.topMargin]}>
+      <SectionHeading>{title}</SectionHeading>
       {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: SPACING.sm, marginTop: SPACING.xs } });
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm },
+  topMargin: { marginTop: SPACING.xs },
+});

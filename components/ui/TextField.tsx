@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/dimensions';
 import { TEXT_STYLES } from '@/constants/typography';
@@ -9,7 +9,10 @@ import { usePalette } from '@/hooks/useAppearance';
 
 import { AppText, getMaxFontScale } from './AppText';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+interface TextFieldProps extends Omit<
+  TextInputProps,
+  'style' | 'multiline' | 'onFocus' | 'onBlur'
+> {
   label: string;
   /** Leaves `label` to the screen reader only. */
   isLabelHidden?: boolean;
@@ -24,8 +27,6 @@ export function TextField({
   errorMessage,
   leading,
   trailing,
-  onFocus,
-  onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
@@ -53,15 +54,9 @@ export function TextField({
           maxFontSizeMultiplier={getMaxFontScale('body')}
           placeholderTextColor={palette.textMuted}
           selectionColor={palette.primary}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={styles.input}
           {...inputProps}
         />
         {trailing}
@@ -100,5 +95,4 @@ const useStyles = createStyleHook((palette) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, maxHeight: 180, paddingTop: SPACING.md, textAlignVertical: 'top' },
 }));

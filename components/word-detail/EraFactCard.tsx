@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IllustratedCard } from '@/components/ui/IllustratedCard';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useCorpus } from '@/hooks/useProgress';
+import { formatEraYears } from '@/lib/corpus/era-years';
 import type { Word } from '@/lib/corpus/types';
 
 interface EraFactCardProps {
@@ -24,7 +25,7 @@ export function EraFactCard({ word }: EraFactCardProps): ReactElement {
         {era.title[language]}
       </AppText>
       <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
-        {`${era.startYear}–${era.endYear}\n`}
+        {`${formatEraYears(era)}\n`}
         {t('word.chapter', { order: chapter.order, title: chapter.title[language] })}
       </AppText>
     </IllustratedCard>

@@ -1,16 +1,15 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
-import { Dialog } from '@/components/ui/overlay/Dialog';
+import { DeleteDialog } from '@/components/ui/overlay/DeleteDialog';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SPACING } from '@/constants/dimensions';
 import { useCommitChange, useProgress } from '@/hooks/useProgress';
@@ -66,18 +65,12 @@ export function NoteCard({ wordId, onEdit }: NoteCardProps): ReactElement {
         {note}
       </AppText>
       {isDeleteDialogOpen && (
-        <Dialog
+        <DeleteDialog
           title={t('word.note.deletion.title')}
           message={t('word.note.deletion.message')}
-          onDismiss={closeDialog}
-        >
-          <ButtonRow
-            buttons={[
-              { label: t('common.cancel'), variant: 'secondary', onPress: closeDialog },
-              { label: t('common.delete'), variant: 'destructive', onPress: deleteNote },
-            ]}
-          />
-        </Dialog>
+          onConfirm={deleteNote}
+          onCancel={closeDialog}
+        />
       )}
     </Card>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { GameArtwork } from '@/components/game-launcher/artwork/GameArtwork';
 import { useGameLauncher } from '@/components/game-launcher/useGameLauncher';
@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { TouchableCard } from '@/components/ui/Card';
 import { Grid, GridCell } from '@/components/ui/Grid';
 import { Sheet } from '@/components/ui/overlay/Sheet';
+import { Section } from '@/components/ui/Section';
 import { SPACING } from '@/constants/dimensions';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import { GAME_TYPES } from '@/lib/corpus/types';
@@ -40,10 +41,7 @@ export function WordSetGames({ wordSetId }: WordSetGamesProps): ReactElement {
   }
 
   return (
-    <View style={styles.section}>
-      <AppText role="heading" variant="overline" color="textMuted">
-        {t('sets.play')}
-      </AppText>
+    <Section title={t('sets.play')} hasTopMargin={false}>
       <Grid
         minColumnWidth={isTablet ? MIN_TABLET_TILE_WIDTH_DP : MIN_PHONE_TILE_WIDTH_DP}
         maxColumnCount={4}
@@ -85,12 +83,11 @@ export function WordSetGames({ wordSetId }: WordSetGamesProps): ReactElement {
           <WordRequirement gameType={blockedGameType} filter={filter} />
         </Sheet>
       )}
-    </View>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.sm },
   tile: { flexGrow: 1, padding: 0 },
   phoneArtwork: { height: 58 },
   tabletArtwork: { height: 100 },

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { Dialog } from '@/components/ui/overlay/Dialog';
+import { DeleteDialog } from '@/components/ui/overlay/DeleteDialog';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { SPACING } from '@/constants/dimensions';
 import { useCommitChange } from '@/hooks/useProgress';
@@ -62,22 +61,12 @@ export function WordSetHeader({ wordSet }: WordSetProps): ReactElement {
         />
       )}
       {openDialog === 'delete' && (
-        <Dialog
+        <DeleteDialog
           title={t('sets.delete.title')}
           message={t('sets.delete.message', { name: wordSet.name })}
-          onDismiss={closeDialog}
-        >
-          <ButtonRow
-            buttons={[
-              { label: t('common.cancel'), variant: 'secondary', onPress: closeDialog },
-              {
-                label: t('common.delete'),
-                variant: 'destructive',
-                onPress: () => void confirmDeletion(),
-              },
-            ]}
-          />
-        </Dialog>
+          onConfirm={() => void confirmDeletion()}
+          onCancel={closeDialog}
+        />
       )}
     </ScreenTitle>
   );

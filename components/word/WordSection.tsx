@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
 import { SPACING } from '@/constants/dimensions';
 import type { Word } from '@/lib/corpus/types';
 
@@ -19,20 +19,16 @@ export function WordSection({ title, words }: WordSectionProps): ReactElement | 
     return null;
   }
   return (
-    <View style={styles.section}>
-      <AppText role="heading" variant="overline" color="textMuted">
-        {title}
-      </AppText>
+    <Section title={title} hasTopMargin={false}>
       <Card style={styles.card}>
         {words.map((word) => (
           <WordRow key={word.id} word={word} />
         ))}
       </Card>
-    </View>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.sm },
   card: { paddingVertical: SPACING.sm },
 });

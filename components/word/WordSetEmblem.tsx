@@ -10,20 +10,21 @@ import { getWordSetWords } from '@/lib/word-sets/word-set-rules';
 
 interface WordSetEmblemProps {
   wordSet?: WordSet;
-  size?: number;
 }
 
+const EMBLEM_SIZE_DP = 42;
+
 /** The icon of a set's first word, or a scroll if there is no such word. */
-export function WordSetEmblem({ wordSet, size = 42 }: WordSetEmblemProps): ReactElement {
+export function WordSetEmblem({ wordSet }: WordSetEmblemProps): ReactElement {
   const palette = usePalette();
   const corpus = useCorpus();
   const firstWord = wordSet && getWordSetWords(wordSet, corpus)[0];
   if (firstWord) {
-    return <EraEmblem entry={firstWord} size={size} />;
+    return <EraEmblem entry={firstWord} size={EMBLEM_SIZE_DP} />;
   }
   return (
-    <Disc size={size} color={palette.panel}>
-      <Pictogram name="scroll-unfurled" size={size * 0.6} color={palette.rewardText} />
+    <Disc size={EMBLEM_SIZE_DP} color={palette.panel}>
+      <Pictogram name="scroll-unfurled" size={EMBLEM_SIZE_DP * 0.6} color={palette.rewardText} />
     </Disc>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useEraChoiceTitle } from '@/hooks/useEraChoiceTitle';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useCorpus, useProgress } from '@/hooks/useProgress';
 import type { FilterKey } from '@/lib/games/filter-widening';
@@ -13,10 +14,11 @@ export function useFilterLabels(filter: WordFilter): Record<FilterKey, string> {
   const corpus = useCorpus();
   const wordSet = useProgress((progress) => findWordSet(progress, filter.wordSetId));
   const titles = t('hub.filters.titles', { returnObjects: true });
-  const { eraId, chapterId, difficulty } = filter;
+  const eraTitle = useEraChoiceTitle(filter.eraId);
+  const { chapterId, difficulty } = filter;
   return {
     ...titles,
-    eraId: eraId ? corpus.getEra(eraId).title[language] : t('common.allEras'),
+    eraId: eraTitle,
     chapterId: chapterId ? corpus.getChapter(chapterId).title[language] : titles.chapterId,
     difficulty: difficulty ? t(`hub.filters.difficulties.${difficulty}`) : titles.difficulty,
     wordSetId: wordSet?.name ?? titles.wordSetId,

@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { findNearestCard } from '@/lib/hunt/aiming';
 import { getTurnInstruction } from '@/lib/hunt/guidance';
 
@@ -25,11 +25,7 @@ export function useSpokenDirections(): string | undefined {
     return t(`hunt.directions.${side}`, { angleDeg });
   });
 
-  const [stableMessage, setStableMessage] = useState<string>();
-  useEffect(() => {
-    const timer = setTimeout(() => setStableMessage(message), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [message]);
+  const stableMessage = useDebouncedValue(message, DEBOUNCE_MS, undefined);
   useAnnouncement(stableMessage);
 
   return message;

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { useCorpus, useProgress } from '@/hooks/useProgress';
 import { useSearchQuery } from '@/hooks/useSearchQuery';
+import { useSetting } from '@/hooks/useSetting';
 import type { EraId, Word } from '@/lib/corpus/types';
 import {
   selectMuseumEntries,
@@ -9,8 +10,6 @@ import {
   type EntrySelection,
   type MuseumFilter,
 } from '@/lib/museum/entries';
-
-import { useDictionaryMode } from './useDictionaryMode';
 
 export interface MuseumState extends EntrySelection {
   query: string;
@@ -30,7 +29,7 @@ export interface MuseumState extends EntrySelection {
 export function useMuseumState(): MuseumState {
   const corpus = useCorpus();
   const wordProgress = useProgress((progress) => progress.words);
-  const { isDictionaryMode } = useDictionaryMode();
+  const [isDictionaryMode] = useSetting('isDictionaryMode');
   const sortedWords = useMemo(() => sortByHeadword(corpus.words), [corpus]);
   const { query, setQuery, matches } = useSearchQuery(sortedWords);
   const [filter, setFilter] = useState<MuseumFilter>('all');

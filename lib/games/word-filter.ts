@@ -1,5 +1,6 @@
 import type { Difficulty, EraId, Word } from '@/lib/corpus/types';
 import type { Progress } from '@/lib/progress/types';
+import { findWordSet } from '@/lib/word-sets/word-set-rules';
 
 /** Narrows a game's word pool. A word must satisfy every field that is set. */
 export interface WordFilter {
@@ -18,7 +19,7 @@ export function filterWords(
   filter: WordFilter,
   progress: Progress,
 ): Word[] {
-  const wordSet = progress.wordSets.find(({ id }) => id === filter.wordSetId);
+  const wordSet = findWordSet(progress, filter.wordSetId);
   const wordIdsInSet = new Set(wordSet?.wordIds);
   return words.filter((word) => {
     const stored = progress.words[word.id];

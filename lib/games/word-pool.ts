@@ -21,20 +21,31 @@ export function filterUsableWords(
   return words.filter((word) => definition.isWordUsable?.(word, isTablet) ?? true);
 }
 
+/** Counts the words that match `filter`, whether or not a given game can use them. */
+export function countFilterMatches(filter: WordFilter, { corpus, progress }: PoolContext): number {
+  return filterWords(corpus.words, filter, progress).length;
+}
+
+/** An era or chapter filter would disclose every timeline answer. */
+export function isEraFilterIgnored(gameType: GameType): boolean {
+  return gameType === 'timeline';
+}
+
 /** Returns the words that a game can use under `filter`. */
 export function getWordPool(gameType: GameType, filter: WordFilter, context: PoolContext): Word[] {
-  // An era or chapter filter would give away every timeline answer.
-  const effectiveFilter =
-    gameType === 'timeline' ? { ...filter, eraId: undefined, chapterId: undefined } : filter;
+  const effectiveFilter = isEraFilterIgnored(gameType)
+    ? { ...filter, eraId: undefined, chapterId: undefined }
+    : filter;
   const words = filterWords(context.corpus.words, effectiveFilter, context.progress);
   return filterUsableWords(gameType, words, context.isTablet);
 }
 
-/** Synonyms count as one word for a game that shows several words on one board. */
-export function hasEnoughWords(gameType: GameType, pool: readonly Word[]): boolean {
+/** Returns the words that count toward a game's minimum. Synonyms cannot share a board. */
+export function getCountedWords(gameType: GameType, pool: readonly Word[]): readonly Word[] {
   const { minimumWordCount, wordsPerBoard } = GAME_DEFINITIONS[gameType];
-  return (
-    pool.length >= minimumWordCount &&
-    takeDistinctWords(pool, wordsPerBoard).length === wordsPerBoard
-  );
+  return wordsPerBoard > 1 ? takeDistinctWords(pool, minimumWordCount) : pool;
+}
+
+export function hasEnoughWords(gameType: GameType, pool: readonly Word[]): boolean {
+  return getCountedWords(gameType, pool).length >= GAME_DEFINITIONS[gameType].minimumWordCount;
 }

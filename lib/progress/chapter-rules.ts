@@ -1,5 +1,6 @@
 import type { CorpusIndex } from '@/lib/corpus/corpus-index';
 import type { Chapter, Quest } from '@/lib/corpus/types';
+import { findPreviousChapter } from '@/lib/story/story-order';
 
 import type { ChapterProgress, ChapterStatus, Progress, ProgressChange } from './types';
 
@@ -17,7 +18,7 @@ export function getChapterStatus(
   if (stored) {
     return stored.status;
   }
-  const previous = corpus.chapters[corpus.chapters.indexOf(corpus.getChapter(chapterId)) - 1];
+  const previous = findPreviousChapter(corpus, corpus.getChapter(chapterId));
   return !previous || chapters[previous.id]?.status === 'done' ? 'available' : 'locked';
 }
 

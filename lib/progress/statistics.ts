@@ -4,6 +4,8 @@ import { getEpochDay, type LocalDate } from '@/lib/local-date';
 import type { DailyActivity, GameStats } from './types';
 
 const POINTS_PER_CORRECT_ANSWER = 10;
+const MIN_GOOD_ACCURACY = 0.7;
+const MIN_FAIR_ACCURACY = 0.4;
 
 export function getScore(correctCount: number): number {
   return correctCount * POINTS_PER_CORRECT_ANSWER;
@@ -12,6 +14,16 @@ export function getScore(correctCount: number): number {
 /** Returns the share of correct answers in [0, 1], or `null` if `answerCount` is 0. */
 export function getAccuracy(correctCount: number, answerCount: number): number | null {
   return answerCount === 0 ? null : correctCount / answerCount;
+}
+
+export function getAccuracyGrade(accuracy: number): 'perfect' | 'good' | 'fair' | 'poor' {
+  if (accuracy === 1) {
+    return 'perfect';
+  }
+  if (accuracy >= MIN_GOOD_ACCURACY) {
+    return 'good';
+  }
+  return accuracy >= MIN_FAIR_ACCURACY ? 'fair' : 'poor';
 }
 
 /** Formats a `fraction` as a whole percentage, or as a dash if it is `null`. */

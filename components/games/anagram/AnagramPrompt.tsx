@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MeaningText } from '@/components/games/shared/letters/MeaningText';
-import { AppText } from '@/components/ui/AppText';
 import { BarkPanel } from '@/components/ui/BarkPanel';
 import { EraEmblem } from '@/components/ui/EraEmblem';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SPACING } from '@/constants/dimensions';
 import { usePromptSize, type PromptSize } from '@/hooks/games/usePromptSize';
 import type { Word } from '@/lib/corpus/types';
@@ -25,9 +25,7 @@ export function AnagramPrompt({ word }: AnagramPromptProps): ReactElement {
   const { emblemSize, gap } = PROMPT_METRICS[usePromptSize()];
   return (
     <BarkPanel style={[styles.panel, { gap }]}>
-      <AppText role="heading" variant="overline" color="textMuted" isCentered>
-        {t('anagram.title')}
-      </AppText>
+      <SectionHeading isCentered>{t('anagram.title')}</SectionHeading>
       <EraEmblem entry={word} size={emblemSize} isOnTint />
       <MeaningText word={word} />
     </BarkPanel>

@@ -2,23 +2,14 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { BoardProps } from '@/components/games/board-props';
+import { getChoiceStatus } from '@/components/games/shared/item-status';
 import { SPACING } from '@/constants/dimensions';
 import { useWindowClass } from '@/hooks/useWindowClass';
-import type { Word } from '@/lib/corpus/types';
+import { isBoardComplete } from '@/lib/games/board';
 import type { QuizAction, QuizBoard } from '@/lib/games/quiz';
 
-import { QuizOption, type QuizOptionStatus } from './QuizOption';
+import { QuizOption } from './QuizOption';
 import { QuizPrompt } from './QuizPrompt';
-
-function getOptionStatus({ word, selectedWordId }: QuizBoard, option: Word): QuizOptionStatus {
-  if (selectedWordId === undefined) {
-    return 'selectable';
-  }
-  if (option.id === word.id) {
-    return 'correct';
-  }
-  return option.id === selectedWordId ? 'wrong' : 'unselected';
-}
 
 export function QuizBoardView({
   board,
@@ -38,7 +29,8 @@ export function QuizBoardView({
             key={option.id}
             word={option}
             showsMeaning={board.question.type === 'word-to-meaning'}
-            status={getOptionStatus(board, option)}
+            status={getChoiceStatus(option.id, board.word.id, board.selectedWordId)}
+            isDisabled={isBoardComplete(board)}
             onPress={() => void dispatchAction({ selectedWordId: option.id })}
           />
         ))}

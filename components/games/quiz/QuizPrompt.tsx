@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { BarkPanel } from '@/components/ui/BarkPanel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Headword } from '@/components/word/Headword';
 import { SourceLine } from '@/components/word/SourceLine';
 import { SPACING } from '@/constants/dimensions';
@@ -30,9 +31,7 @@ export function QuizPrompt({ word, question }: QuizPromptProps): ReactElement {
   const { isTablet } = useWindowClass();
   return (
     <BarkPanel testID="quiz-prompt" style={[styles.panel, isTablet && styles.tabletPanel]}>
-      <AppText role="heading" variant="overline" color="textMuted" isCentered>
-        {t(`quiz.questions.${question.type}`)}
-      </AppText>
+      <SectionHeading isCentered>{t(`quiz.questions.${question.type}`)}</SectionHeading>
       {question.type === 'word-to-meaning' && (
         <Headword
           testID="quiz-headword"

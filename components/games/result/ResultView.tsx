@@ -6,20 +6,10 @@ import { Wreath } from '@/components/progress/Wreath';
 import { XpTile } from '@/components/progress/XpTile';
 import { StatTile } from '@/components/ui/StatTile';
 import { WordSection } from '@/components/word/WordSection';
-import { formatPercent, getAccuracy, getScore } from '@/lib/progress/statistics';
+import { formatPercent, getAccuracy, getAccuracyGrade, getScore } from '@/lib/progress/statistics';
 
 import { ResultActions, type ResultActionsProps } from './ResultActions';
 import { XpBreakdown } from './XpBreakdown';
-
-function getGrade(accuracy: number): 'perfect' | 'good' | 'fair' | 'poor' {
-  if (accuracy === 1) {
-    return 'perfect';
-  }
-  if (accuracy >= 0.7) {
-    return 'good';
-  }
-  return accuracy >= 0.4 ? 'fair' : 'poor';
-}
 
 export function ResultView(props: ResultActionsProps): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +19,7 @@ export function ResultView(props: ResultActionsProps): ReactElement {
   return (
     <SummaryScreen
       artwork={<Wreath value={String(score)} caption={t('result.points', { count: score })} />}
-      title={t(`result.titles.${getGrade(accuracy ?? 0)}`)}
+      title={t(`result.titles.${getAccuracyGrade(accuracy ?? 0)}`)}
       tiles={
         <>
           <StatTile

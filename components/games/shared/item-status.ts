@@ -18,6 +18,21 @@ export function getItemStatus(answer: RoundAnswer | undefined, isSelected = fals
   return isSelected ? 'selected' : 'idle';
 }
 
+/** Returns the status of one option of a single choice. `chosenId` is absent until the answer. */
+export function getChoiceStatus(
+  optionId: string,
+  correctId: string,
+  chosenId: string | undefined,
+): ItemStatus {
+  if (chosenId === undefined) {
+    return 'idle';
+  }
+  if (optionId === correctId) {
+    return 'correct';
+  }
+  return optionId === chosenId ? 'wrong' : 'idle';
+}
+
 export function hasVerdict(status: ItemStatus): status is 'correct' | 'wrong' {
   return status === 'correct' || status === 'wrong';
 }

@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useCorpus } from '@/hooks/useProgress';
 import { useWindowClass } from '@/hooks/useWindowClass';
+import { formatEraYears } from '@/lib/corpus/era-years';
 import type { EraId } from '@/lib/corpus/types';
 
 interface EraCaptionProps {
@@ -14,19 +15,19 @@ interface EraCaptionProps {
 export function EraCaption({ eraId }: EraCaptionProps): ReactElement {
   const language = useLanguage();
   const { isTablet, isCompactHeight } = useWindowClass();
-  const { title, startYear, endYear } = useCorpus().getEra(eraId);
+  const era = useCorpus().getEra(eraId);
   const maxFontScale = isCompactHeight ? 1 : 1.2;
   return (
     <>
       <AppText variant={isTablet ? 'title' : 'subheading'} maxFontSizeMultiplier={maxFontScale}>
-        {title[language]}
+        {era.title[language]}
       </AppText>
       <AppText
         variant={isTablet ? 'body' : 'caption'}
         color="textMuted"
         maxFontSizeMultiplier={maxFontScale}
       >
-        {`${startYear}–${endYear}`}
+        {formatEraYears(era)}
       </AppText>
     </>
   );

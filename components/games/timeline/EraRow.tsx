@@ -60,7 +60,7 @@ export function EraRow({ eraId, frame, status, isDisabled, onPress }: EraRowProp
       <Shake errorCount={Number(status === 'wrong')} style={styles.fill}>
         <Touchable
           testID="timeline-era"
-          aria-label={hasVerdict(status) ? t(`quiz.options.${status}`, { text: label }) : label}
+          aria-label={hasVerdict(status) ? t(`games.options.${status}`, { text: label }) : label}
           disabled={isDisabled}
           onPress={onPress}
           style={[

@@ -6,7 +6,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import type { BoardProps } from '@/components/games/board-props';
 import { BoardTitle } from '@/components/games/shared/BoardTitle';
 import { DragArea } from '@/components/games/shared/DragArea';
-import type { ItemStatus } from '@/components/games/shared/item-status';
+import { getChoiceStatus, type ItemStatus } from '@/components/games/shared/item-status';
 import { useBoardDrag } from '@/hooks/games/useBoardDrag';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import { ERA_IDS, type EraId } from '@/lib/corpus/types';
@@ -21,13 +21,9 @@ import { TimelineCard } from './TimelineCard';
 type TimelineProps = BoardProps<TimelineBoard, TimelineAction>;
 
 function getEraStatus(board: TimelineBoard, eraId: EraId, isUnderCard: boolean): ItemStatus {
-  if (board.selectedEraId === undefined) {
-    return isUnderCard ? 'selected' : 'idle';
-  }
-  if (eraId === board.word.eraId) {
-    return 'correct';
-  }
-  return eraId === board.selectedEraId ? 'wrong' : 'idle';
+  return isUnderCard && board.selectedEraId === undefined
+    ? 'selected'
+    : getChoiceStatus(eraId, board.word.eraId, board.selectedEraId);
 }
 
 function TimelineContent({

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RadioRow } from '@/components/ui/RadioRow';
 import { usePoolContext } from '@/hooks/usePoolContext';
-import { filterWords } from '@/lib/games/word-filter';
+import { countFilterMatches } from '@/lib/games/word-pool';
 
 import type { FilterProps } from './filter-props';
 
@@ -16,8 +16,8 @@ interface FilterOptionProps extends FilterProps {
 /** A radio row that shows how many words `filter` matches, and applies it when pressed. */
 export function FilterOption({ filter, onChange, ...rowProps }: FilterOptionProps): ReactElement {
   const { t } = useTranslation();
-  const { corpus, progress } = usePoolContext();
-  const count = filterWords(corpus.words, filter, progress).length;
+  const context = usePoolContext();
+  const count = countFilterMatches(filter, context);
   return (
     <RadioRow
       subtitle={t('common.wordCount', { count })}

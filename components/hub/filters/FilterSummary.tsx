@@ -10,17 +10,17 @@ import { MIN_TOUCH_TARGET_DP, SPACING } from '@/constants/dimensions';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePoolContext } from '@/hooks/usePoolContext';
 import { getActiveFilterKeys } from '@/lib/games/filter-widening';
-import { filterWords } from '@/lib/games/word-filter';
+import { countFilterMatches } from '@/lib/games/word-pool';
 
 import type { FilterProps } from './filter-props';
 
 /** The number of words that `filter` matches, and a button that clears an active filter. */
 export function FilterSummary({ filter, onChange }: FilterProps): ReactElement {
   const { t } = useTranslation();
-  const { corpus, progress } = usePoolContext();
+  const context = usePoolContext();
   const isFocused = useIsFocused();
   const isFiltered = getActiveFilterKeys(filter).length > 0;
-  const count = filterWords(corpus.words, filter, progress).length;
+  const count = countFilterMatches(filter, context);
   const words = t('common.wordCount', { count });
   const label = t('hub.filters.matchCount', { words });
   // The count also changes while a game covers the hub, which must not interrupt that game.

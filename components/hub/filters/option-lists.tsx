@@ -2,14 +2,18 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { EraEmblem } from '@/components/ui/EraEmblem';
 import { EraIllustration } from '@/components/ui/EraIllustration';
+import { EraRadioGroup } from '@/components/ui/EraRadioGroup';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { WordSetEmblem } from '@/components/word/WordSetEmblem';
 import { RADIUS, SPACING } from '@/constants/dimensions';
 import { useLanguage } from '@/hooks/useLanguage';
+import { usePoolContext } from '@/hooks/usePoolContext';
 import { useCorpus, useProgress } from '@/hooks/useProgress';
-import { DIFFICULTIES } from '@/lib/corpus/types';
+import { DIFFICULTIES, type EraId } from '@/lib/corpus/types';
+import type { WordFilter } from '@/lib/games/word-filter';
+import { countFilterMatches } from '@/lib/games/word-pool';
 
 import { DifficultyEmblem } from './DifficultyEmblem';
 import type { FilterProps } from './filter-props';
@@ -18,27 +22,23 @@ import { FilterOption } from './FilterOption';
 /** Choosing an era clears the chapter, so the two never contradict each other. */
 export function EraOptions({ filter, onChange }: FilterProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const { eras } = useCorpus();
+  const context = usePoolContext();
+  const createFilter = (eraId: EraId | undefined): WordFilter => ({
+    ...filter,
+    eraId,
+    chapterId: undefined,
+  });
   return (
-    <View role="radiogroup">
-      <FilterOption
-        title={t('common.allEras')}
-        isSelected={!filter.eraId}
-        filter={{ ...filter, eraId: undefined, chapterId: undefined }}
-        onChange={onChange}
-      />
-      {eras.map((era) => (
-        <FilterOption
-          key={era.id}
-          title={era.title[language]}
-          leading={<EraIllustration eraId={era.id} style={styles.thumbnail} />}
-          isSelected={filter.eraId === era.id}
-          filter={{ ...filter, eraId: era.id, chapterId: undefined }}
-          onChange={onChange}
-        />
-      ))}
-    </View>
+    <EraRadioGroup
+      selectedEraId={filter.eraId}
+      getSubtitle={(eraId) =>
+        t('common.wordCount', { count: countFilterMatches(createFilter(eraId), context) })
+      }
+      renderThumbnail={(eraId) =>
+        eraId && <EraIllustration eraId={eraId} style={styles.thumbnail} />
+      }
+      onSelect={(eraId) => onChange(createFilter(eraId))}
+    />
   );
 }
 
@@ -59,9 +59,7 @@ export function ChapterOptions({ filter, onChange }: FilterProps): ReactElement 
       />
       {[...selectedEras, ...otherEras].map((era) => (
         <Fragment key={era.id}>
-          <AppText role="heading" variant="overline" color="textMuted" style={styles.heading}>
-            {era.title[language]}
-          </AppText>
+          <SectionHeading style={styles.heading}>{era.title[language]}</SectionHeading>
           {corpus.getEraChapters(era.id).map((chapter) => (
             <FilterOption
               key={chapter.id}

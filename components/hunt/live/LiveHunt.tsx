@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { PALETTES } from '@/constants/palette';
 import { useHeadingTracker } from '@/hooks/hunt/useHeadingTracker';
 import { useHunt } from '@/hooks/hunt/useHuntStore';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
+import { useWakeLock } from '@/hooks/useWakeLock';
 
 import { CameraGate } from './CameraGate';
 import { CameraOverlay } from './CameraOverlay';
@@ -24,8 +24,7 @@ export function LiveHunt(): ReactElement {
   const revealedCard = useHunt((state) => state.revealedCard);
   const isFinished = useHunt((state) => state.hunt.status === 'finished');
   const endHunt = useHunt((state) => state.endHunt);
-  // Deactivation rejects if Android has already destroyed the activity.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useWakeLock();
 
   return (
     <View style={styles.screen}>

@@ -1,30 +1,25 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { EraIllustration } from '@/components/ui/EraIllustration';
+import { EraRadioGroup } from '@/components/ui/EraRadioGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import { Pictogram } from '@/components/ui/Pictogram';
-import { RadioRow } from '@/components/ui/RadioRow';
 import { RADIUS, SPACING } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
 import { usePalette } from '@/hooks/useAppearance';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useEraChoiceTitle } from '@/hooks/useEraChoiceTitle';
 import { useCorpus, useProgress } from '@/hooks/useProgress';
-import { ERA_IDS, type EraId } from '@/lib/corpus/types';
+import type { EraId } from '@/lib/corpus/types';
+import { countWords } from '@/lib/progress/word-rules';
 
 interface EraPickerProps {
   /** `undefined` selects all eras. */
   eraId: EraId | undefined;
   onChange: (eraId: EraId | undefined) => void;
-}
-
-interface EraOption {
-  title: string;
-  subtitle: string;
-  leading: ReactElement;
 }
 
 function EraThumbnail({ eraId }: Pick<EraPickerProps, 'eraId'>): ReactElement {
@@ -43,19 +38,15 @@ function EraThumbnail({ eraId }: Pick<EraPickerProps, 'eraId'>): ReactElement {
 export function EraPicker({ eraId, onChange }: EraPickerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const language = useLanguage();
+  const title = useEraChoiceTitle(eraId);
   const corpus = useCorpus();
   const wordProgress = useProgress((progress) => progress.words);
   const [isOpen, setIsOpen] = useState(false);
 
-  function describeOption(optionId: EraId | undefined): EraOption {
+  function describeUncollectedWords(optionId: EraId | undefined): string {
     const words = optionId ? corpus.getEraWords(optionId) : corpus.words;
-    const count = words.filter(({ id }) => !wordProgress[id]?.collected).length;
-    return {
-      title: optionId ? corpus.getEra(optionId).title[language] : t('common.allEras'),
-      subtitle: count > 0 ? t('hunt.start.uncollected', { count }) : t('hunt.start.allCollected'),
-      leading: <EraThumbnail eraId={optionId} />,
-    };
+    const count = words.length - countWords(words, wordProgress, 'collected');
+    return count > 0 ? t('hunt.start.uncollected', { count }) : t('hunt.start.allCollected');
   }
 
   function selectOption(optionId: EraId | undefined): void {
@@ -63,26 +54,23 @@ export function EraPicker({ eraId, onChange }: EraPickerProps): ReactElement {
     onChange(optionId);
   }
 
-  const selectedOption = describeOption(eraId);
   return (
     <Card style={styles.card}>
       <ListRow
-        {...selectedOption}
-        aria-label={`${t('hunt.start.era')}: ${selectedOption.title}`}
+        title={title}
+        subtitle={describeUncollectedWords(eraId)}
+        leading={<EraThumbnail eraId={eraId} />}
+        aria-label={`${t('hunt.start.era')}: ${title}`}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <Sheet title={t('hunt.start.era')} onClose={() => setIsOpen(false)}>
-          <View role="radiogroup">
-            {[undefined, ...ERA_IDS].map((optionId) => (
-              <RadioRow
-                key={optionId ?? 'all'}
-                {...describeOption(optionId)}
-                isSelected={optionId === eraId}
-                onPress={() => selectOption(optionId)}
-              />
-            ))}
-          </View>
+          <EraRadioGroup
+            selectedEraId={eraId}
+            getSubtitle={describeUncollectedWords}
+            renderThumbnail={(optionId) => <EraThumbnail eraId={optionId} />}
+            onSelect={selectOption}
+          />
         </Sheet>
       )}
     </Card>

@@ -14,14 +14,14 @@ import { Entrance } from '@/components/ui/motion/Entrance';
 import { StatTile } from '@/components/ui/StatTile';
 import { SPACING } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
+import { useEraStep } from '@/hooks/story/useEraStep';
 import { usePalette } from '@/hooks/useAppearance';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useCorpus, useProgress } from '@/hooks/useProgress';
+import { useCorpus } from '@/hooks/useProgress';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import type { Chapter } from '@/lib/corpus/types';
 import { formatPercent } from '@/lib/progress/statistics';
 import { XP_REWARDS } from '@/lib/progress/xp';
-import { getEraStep } from '@/lib/story/story-progress';
 
 import { RevealedWords } from './RevealedWords';
 
@@ -49,7 +49,7 @@ export function ChapterSummary({
   const corpus = useCorpus();
   const words = corpus.getChapterWords(chapter.id);
   const era = corpus.getEra(chapter.eraId);
-  const eraFraction = useProgress(({ chapters }) => getEraStep(corpus, chapters, era).fraction);
+  const eraFraction = useEraStep(era).fraction;
   return (
     <SummaryScreen
       artwork={

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { openWord } from '@/components/navigation/routes';
 import { AppText } from '@/components/ui/AppText';
+import { createArchStyle } from '@/components/ui/arch-style';
 import { Card } from '@/components/ui/Card';
 import { Entrance } from '@/components/ui/motion/Entrance';
 import { Pictogram } from '@/components/ui/Pictogram';
@@ -27,12 +28,7 @@ const REVEAL_INTERVAL_MS = 220;
 
 function ArchedIcon({ icon, colors }: { icon: string; colors: EraColors }): ReactElement {
   const size = useWindowClass().isTablet ? 84 : 60;
-  const shape = {
-    width: size,
-    height: size,
-    borderTopLeftRadius: size / 2,
-    borderTopRightRadius: size / 2,
-  };
+  const shape = { ...createArchStyle(size, RADIUS.key), height: size };
   return (
     <View style={[styles.arch, shape, { backgroundColor: colors.container }]}>
       <Pictogram name={icon} size={size * 0.64} color={colors.foreground} />
@@ -111,7 +107,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingTop: SPACING.xs,
-    borderRadius: RADIUS.key,
   },
   phoneHeadword: { fontSize: 14, lineHeight: 20 },
 });

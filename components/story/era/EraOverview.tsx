@@ -5,11 +5,11 @@ import { EraHeading } from '@/components/story/EraHeading';
 import { EraProgressBar } from '@/components/story/EraProgressBar';
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/dimensions';
+import { useEraStep } from '@/hooks/story/useEraStep';
 import { useUnlockHint } from '@/hooks/story/useUnlockHint';
 import { useWordCountText } from '@/hooks/story/useWordCountText';
-import { useCorpus, useProgress } from '@/hooks/useProgress';
+import { useCorpus } from '@/hooks/useProgress';
 import type { Era } from '@/lib/corpus/types';
-import { getEraStep } from '@/lib/story/story-progress';
 
 interface EraOverviewProps {
   era: Era;
@@ -18,8 +18,7 @@ interface EraOverviewProps {
 /** An era's heading with its completion or, if it is locked, with what unlocks it. */
 export function EraOverview({ era }: EraOverviewProps): ReactElement {
   const corpus = useCorpus();
-  const chapters = useProgress((progress) => progress.chapters);
-  const { status, fraction } = getEraStep(corpus, chapters, era);
+  const { status, fraction } = useEraStep(era);
   const wordCountText = useWordCountText(corpus.getEraWords(era.id));
   const unlockHint = useUnlockHint(era);
   return (

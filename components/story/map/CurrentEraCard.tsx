@@ -15,10 +15,10 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
 import { useEraLabel } from '@/hooks/story/useEraLabel';
+import { useEraStep } from '@/hooks/story/useEraStep';
 import { useCorpus, useProgress } from '@/hooks/useProgress';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import type { Chapter } from '@/lib/corpus/types';
-import { getEraStep } from '@/lib/story/story-progress';
 
 interface CurrentEraCardProps {
   /** The chapter that the user plays next. */
@@ -31,11 +31,10 @@ export function CurrentEraCard({ chapter }: CurrentEraCardProps): ReactElement {
   const styles = useStyles();
   const { isTablet, isLandscape } = useWindowClass();
   const corpus = useCorpus();
-  const chapters = useProgress((progress) => progress.chapters);
   const era = corpus.getEra(chapter.eraId);
-  const step = getEraStep(corpus, chapters, era);
+  const step = useEraStep(era);
   const label = useEraLabel(step);
-  const isStoryStarted = Object.keys(chapters).length > 0;
+  const isStoryStarted = useProgress(({ chapters }) => Object.keys(chapters).length > 0);
   const isRow = isLandscape && !isTablet;
   const landscapeIllustrationStyle = isTablet ? styles.flexibleIllustration : styles.column;
   return (

@@ -1,6 +1,5 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { Stack } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,11 +15,12 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useCorpus } from '@/hooks/useProgress';
+import { useWakeLock } from '@/hooks/useWakeLock';
 import { getWordSetWords } from '@/lib/word-sets/word-set-rules';
 
 import { HeadwordFace, MeaningFace } from './card-faces';
 import { CardControls } from './CardControls';
-import { type PageStep, SwipeablePage } from './SwipeablePage';
+import { SwipeablePage, type PageStep } from './SwipeablePage';
 
 interface Page {
   index: number;
@@ -30,7 +30,7 @@ interface Page {
 
 /** Shows a set's words one at a time, in a loop, as large two-sided cards. It writes nothing. */
 export function FlipCardsScreen({ wordSet }: WordSetProps): ReactElement {
-  useKeepAwake();
+  useWakeLock();
   const { t } = useTranslation();
   const language = useLanguage();
   const playFeedback = useFeedback();

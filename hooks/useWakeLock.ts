@@ -1,0 +1,7 @@
+import { useKeepAwake } from 'expo-keep-awake';
+
+/** Keeps the display on while the calling component is mounted. */
+export function useWakeLock(): void {
+  // Deactivation rejects if Android has already destroyed the activity.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+}
