@@ -5,12 +5,12 @@ import { useServices } from './useServices';
 
 /** Tracks whether VoiceOver or TalkBack is on. */
 export function useIsScreenReaderEnabled(): boolean {
-  const { headingSource } = useServices();
+  const { isScreenReaderEnabled } = useServices();
   const [isEnabled, setIsEnabled] = useState(false);
   useEffect(() => {
-    void headingSource.isScreenReaderEnabled().then(setIsEnabled);
+    void isScreenReaderEnabled().then(setIsEnabled);
     const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setIsEnabled);
     return () => subscription.remove();
-  }, [headingSource]);
+  }, [isScreenReaderEnabled]);
   return isEnabled;
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { Appearance } from 'react-native';
+import { AccessibilityInfo, Appearance } from 'react-native';
 
 import { createExpoCameraService } from './camera/expo-camera-service';
 import { systemClock } from './clock';
@@ -19,6 +19,7 @@ export function createDeviceServices(): Services {
     headingSource: createExpoHeadingSource(),
     camera: createExpoCameraService(),
     feedbackPlayer: createExpoFeedbackPlayer(),
+    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
     setSystemTheme: (theme) =>
       Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   };

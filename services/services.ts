@@ -20,6 +20,7 @@ export interface Services extends StoreServices {
   headingSource: HeadingSource;
   camera: CameraService;
   feedbackPlayer: FeedbackPlayer;
+  isScreenReaderEnabled: () => Promise<boolean>;
   /** Applies `theme` to what the system draws, such as the keyboard and the navigation bar. */
   setSystemTheme: (theme: ThemePreference) => void;
 }

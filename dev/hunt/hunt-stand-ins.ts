@@ -1,7 +1,6 @@
 import { createElement } from 'react';
 
-import type { CameraService } from '@/services/camera/camera-service';
-import type { HeadingSource } from '@/services/heading/heading-source';
+import type { Services } from '@/services/services';
 
 import { createFakeHeadingSource, type FakeHeadingOptions } from './fake-heading-source';
 import { createSimulatedCamera, type SimulatedCameraState } from './simulated-camera';
@@ -32,15 +31,19 @@ const SENSOR_STATES: Record<string, FakeHeadingOptions> = {
  * Creates the browser preview's camera and heading source. The `camera`, `sensors` and
  * `screenReader` query parameters of the page URL select their states.
  */
-export function createHuntStandIns(): { camera: CameraService; headingSource: HeadingSource } {
+export function createHuntStandIns(): Pick<
+  Services,
+  'camera' | 'headingSource' | 'isScreenReaderEnabled'
+> {
   const query = new URLSearchParams(window.location.search);
-  const headingSource = createFakeHeadingSource({
-    ...SENSOR_STATES[query.get('sensors') ?? 'available'],
-    hasScreenReader: query.get('screenReader') === 'on',
-  });
+  const headingSource = createFakeHeadingSource(SENSOR_STATES[query.get('sensors') ?? 'available']);
   const camera = createSimulatedCamera(
     createElement(SimulatedRoom, { headingSource }),
     CAMERA_STATES[query.get('camera') ?? 'prompt'],
   );
-  return { camera, headingSource };
+  return {
+    camera,
+    headingSource,
+    isScreenReaderEnabled: () => Promise.resolve(query.get('screenReader') === 'on'),
+  };
 }

@@ -1,5 +1,5 @@
 import { Accelerometer, DeviceMotion, Gyroscope, Magnetometer } from 'expo-sensors';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import {
   applySensorSample,
@@ -45,7 +45,6 @@ export function createExpoHeadingSource(): HeadingSource {
       }
       return createSensorTracker({ hasGyroscope, hasMagnetometer, hasDeviceMotion });
     },
-    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   };
 }
 

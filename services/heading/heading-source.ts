@@ -15,10 +15,8 @@ export interface HeadingTracker {
   subscribe(listener: PoseListener): Subscription;
 }
 
-/** The device's means of aiming at a card: its sensors and its screen reader. */
+/** The device's rotation sensors. */
 export interface HeadingSource {
   /** Resolves to `null` when the device has no sensors that can track rotation. */
   createTracker(): Promise<HeadingTracker | null>;
-  /** With a screen reader the hunt adds turn buttons and spoken directions. */
-  isScreenReaderEnabled(): Promise<boolean>;
 }

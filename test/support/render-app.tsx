@@ -20,6 +20,7 @@ export async function createTestServices(options?: Parameters<typeof createStore
     headingSource: createFakeHeadingSource(),
     camera: createFakeCamera(),
     feedbackPlayer: { playSound: jest.fn(), playHaptic: jest.fn() },
+    isScreenReaderEnabled: async () => false,
     setSystemTheme: jest.fn(),
   };
 }

@@ -101,7 +101,7 @@ describe('without sensors', () => {
 });
 
 describe('with a screen reader', () => {
-  const SCREEN_READER = { heading: { hasScreenReader: true } };
+  const SCREEN_READER = { hasScreenReader: true };
 
   test('the direction to the nearest card is spoken', async () => {
     const { cards, turnCamera } = await startHunt(SCREEN_READER);

@@ -19,6 +19,7 @@ const SEED = 1;
 interface HuntOptions {
   camera?: Partial<SimulatedCameraState>;
   heading?: FakeHeadingOptions;
+  hasScreenReader?: boolean;
 }
 
 export async function advanceTime(durationMs: number) {
@@ -40,11 +41,12 @@ function stubAppState() {
   };
 }
 
-export async function openHuntTab({ camera, heading }: HuntOptions = {}) {
+export async function openHuntTab({ camera, heading, hasScreenReader = false }: HuntOptions = {}) {
   const services = {
     ...(await createTestServices({ seed: SEED })),
     camera: createFakeCamera(camera),
     headingSource: createFakeHeadingSource(heading),
+    isScreenReaderEnabled: async () => hasScreenReader,
   };
   const setAppState = stubAppState();
   const app = await renderApp(services, { url: '/hunt' });
