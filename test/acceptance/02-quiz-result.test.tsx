@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openTab, pressButton } from '@/test/support/interactions';
+import { playBoards } from '@/test/support/players/play-boards';
 import { playQuizBoard } from '@/test/support/players/quiz-player';
 import { createTestServices, renderApp } from '@/test/support/render-app';
 
@@ -9,10 +10,7 @@ describe('after a first quiz with 7 correct answers of 10', () => {
     await renderApp(await createTestServices());
     await openTab('Games');
     await pressButton('Quiz. Not played yet');
-    for (let roundIndex = 0; roundIndex < 10; roundIndex += 1) {
-      await playQuizBoard(roundIndex < 7);
-      await pressButton('Continue');
-    }
+    await playBoards(10, (roundIndex) => playQuizBoard(roundIndex < 7));
   });
 
   test('the result shows 70% accuracy and 90 XP', () => {

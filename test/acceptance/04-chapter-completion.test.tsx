@@ -3,15 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { openTab, pressButton } from '@/test/support/interactions';
 import { playAnagramBoard } from '@/test/support/players/anagram-player';
 import { playConnectBoard } from '@/test/support/players/connect-player';
+import { playBoards } from '@/test/support/players/play-boards';
 import { playQuizBoard } from '@/test/support/players/quiz-player';
 import { createTestServices, renderApp } from '@/test/support/render-app';
-
-async function playBoards(boardCount, playBoard) {
-  for (let boardIndex = 0; boardIndex < boardCount; boardIndex += 1) {
-    await playBoard();
-    await pressButton('Continue');
-  }
-}
 
 async function returnToEraMap() {
   await pressButton('Reveal the words');
@@ -23,11 +17,11 @@ describe('finishing the three quests of the first chapter', () => {
     await renderApp(await createTestServices());
     await pressButton('Begin the story');
     await pressButton('Quest 1 of 3');
-    await playBoards(5, playQuizBoard);
+    await playBoards(5, () => playQuizBoard());
     await pressButton('Next quest');
-    await playBoards(1, playConnectBoard);
+    await playBoards(1, () => playConnectBoard());
     await pressButton('Next quest');
-    await playBoards(3, playAnagramBoard);
+    await playBoards(3, () => playAnagramBoard());
   });
 
   test('adds 50 XP on top of the XP for 13 answers and 3 quests', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { addXp } from '@/lib/progress/xp';
 import { getHubGameUrl } from '@/test/support/game-url';
-import { pressButton } from '@/test/support/interactions';
+import { playBoards } from '@/test/support/players/play-boards';
 import { playQuizBoard } from '@/test/support/players/quiz-player';
 import { createTestServices, renderApp } from '@/test/support/render-app';
 import { openTestStore } from '@/test/support/test-store';
@@ -12,10 +12,7 @@ async function finishQuizFrom350Xp(correctCount) {
   const { commitChange } = await openTestStore(services);
   await commitChange(({ profile }) => ({ profile: addXp(profile, 350) }));
   await renderApp(services, { url: getHubGameUrl('quiz') });
-  for (let roundIndex = 0; roundIndex < 10; roundIndex += 1) {
-    await playQuizBoard(roundIndex < correctCount);
-    await pressButton('Continue');
-  }
+  await playBoards(10, (roundIndex) => playQuizBoard(roundIndex < correctCount));
 }
 
 test('earning 50 XP from 350 XP shows the banner for level 3', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { closeMeaningSheet, startHunt } from '@/test/components/hunt/hunt-driver';
-import { openTestStore } from '@/test/support/test-store';
+import { readStoredProgress } from '@/test/support/test-store';
 
 test('collecting all 5 words shows 5/5 and pays 105 XP', async () => {
   const hunt = await startHunt();
@@ -13,5 +13,5 @@ test('collecting all 5 words shows 5/5 and pays 105 XP', async () => {
 
   expect(screen.getByText('5/5')).toBeOnTheScreen();
   expect(screen.getByLabelText('+105 XP')).toBeOnTheScreen();
-  expect((await openTestStore(hunt)).getProgress().profile.xp).toBe(105);
+  expect((await readStoredProgress(hunt)).profile.xp).toBe(105);
 });

@@ -1,8 +1,8 @@
 import { readTables, USER_TABLES } from '@/test/support/database-snapshot';
 import { expectFirstLaunchState } from '@/test/support/first-launch-state';
 import { openTab, pressButton, typeText } from '@/test/support/interactions';
+import { populateUserTables } from '@/test/support/populate-user-tables';
 import { createTestServices, renderApp } from '@/test/support/render-app';
-import { seedProgress } from '@/test/support/seed-progress';
 import { openTestStore } from '@/test/support/test-store';
 
 async function resetFromProfile(services) {
@@ -17,7 +17,7 @@ async function resetFromProfile(services) {
 
 test('after a confirmed reset, the screens show the first-launch state', async () => {
   const services = await createTestServices();
-  await seedProgress(services);
+  await populateUserTables(services);
 
   await resetFromProfile(services);
 
@@ -28,7 +28,7 @@ test('after a confirmed reset, the user tables equal those of a fresh install', 
   const freshServices = await createTestServices();
   await openTestStore(freshServices);
   const services = await createTestServices();
-  await seedProgress(services);
+  await populateUserTables(services);
   expect(Object.keys(await readTables(services.driver))).toHaveLength(USER_TABLES.length);
 
   await resetFromProfile(services);

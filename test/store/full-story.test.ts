@@ -1,6 +1,10 @@
 import { countWords } from '@/lib/progress/word-rules';
 import { corpus } from '@/test/support/shipped-corpus';
-import { createStoreServices, openTestStore } from '@/test/support/test-store';
+import {
+  createStoreServices,
+  openTestStore,
+  readProgressAfterRestart,
+} from '@/test/support/test-store';
 
 const questCount = corpus.quests.length;
 const answerCount = corpus.quests.flatMap((quest) => quest.wordIds).length;
@@ -13,8 +17,7 @@ async function playStory(isCorrect: boolean) {
     corpus.chapters.flatMap((chapter) => chapter.questIds),
     isCorrect,
   );
-  const restartedServices = await createStoreServices({ file: services.driver.exportFile() });
-  return (await openTestStore(restartedServices)).getProgress();
+  return readProgressAfterRestart(services);
 }
 
 describe.each([

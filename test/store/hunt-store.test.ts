@@ -1,7 +1,7 @@
 import { createPose, getCameraDirection } from '@/lib/hunt/camera-pose';
 import type { HuntRequest } from '@/lib/hunt/hunt-request';
 import { createHuntStore } from '@/store/hunt-store';
-import { createStoreServices, openTestStore } from '@/test/support/test-store';
+import { createStoreServices, openTestStore, readStoredProgress } from '@/test/support/test-store';
 
 async function startHunt(request: HuntRequest = { wordCount: 5 }) {
   const services = await createStoreServices();
@@ -27,7 +27,7 @@ test('a find is stored as a word collected in AR', async () => {
 
   await collectNextCard();
 
-  const { words } = (await openTestStore(services)).getProgress();
+  const { words } = await readStoredProgress(services);
   expect(words[getState().foundWordIds[0]]).toMatchObject({
     collected: true,
     collectedVia: 'ar',

@@ -4,10 +4,14 @@ import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/motion';
 
 type Element = Parameters<typeof fireEvent.press>[0];
 
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
 /** Completes pending writes and renders, then lets the double-tap guard of a new view expire. */
 export async function waitUntilSettled() {
-  await act(() => jest.advanceTimersByTimeAsync(0));
-  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS));
+  await advanceTime(0);
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 }
 
 export async function pressElement(element: Element) {

@@ -51,3 +51,13 @@ export async function openTestStore(services: TestStoreServices) {
     },
   };
 }
+
+/** Returns the progress that a launch on `services` reads. */
+export async function readStoredProgress(services: TestStoreServices) {
+  return (await openTestStore(services)).getProgress();
+}
+
+/** Like `readStoredProgress`, but on a copy of the database file, as after a process exit. */
+export async function readProgressAfterRestart(services: TestStoreServices) {
+  return readStoredProgress(await createStoreServices({ file: services.driver.exportFile() }));
+}

@@ -3,7 +3,7 @@ import { saveNote } from '@/lib/progress/word-rules';
 import { pressButton, typeText } from './interactions';
 import { createTestServices, renderApp } from './render-app';
 import { corpus } from './shipped-corpus';
-import { createStoreServices, openTestStore, type TestStoreServices } from './test-store';
+import { openTestStore, readProgressAfterRestart, type TestStoreServices } from './test-store';
 
 const wordId = corpus.words[0].id;
 
@@ -24,7 +24,5 @@ export async function typeNote(text: string) {
 
 /** Returns the note that a new launch reads from the database file of `services`. */
 export async function readNoteAfterRestart(services: TestStoreServices) {
-  const restartedServices = await createStoreServices({ file: services.driver.exportFile() });
-  const { getProgress } = await openTestStore(restartedServices);
-  return getProgress().words[wordId]?.note;
+  return (await readProgressAfterRestart(services)).words[wordId]?.note;
 }

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { openWord } from '@/components/navigation/routes';
-import { pressButton, waitUntilSettled } from '@/test/support/interactions';
+import { advanceTime, pressButton, waitUntilSettled } from '@/test/support/interactions';
 
-import { advanceTime, queryCollectButton, startHunt } from './hunt-driver';
+import { queryCollectButton, startHunt } from './hunt-driver';
 
 const queryPreview = () => screen.queryByTestId('camera-preview', { includeHiddenElements: true });
 

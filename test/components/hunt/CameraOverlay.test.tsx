@@ -4,10 +4,10 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { toRadians } from '@/lib/hunt/angles';
 import { getFocalLength } from '@/lib/hunt/projection';
-import { pressButton } from '@/test/support/interactions';
+import { advanceTime, pressButton } from '@/test/support/interactions';
 import { corpus } from '@/test/support/shipped-corpus';
 
-import { advanceTime, queryCollectButton, startHunt } from './hunt-driver';
+import { queryCollectButton, startHunt } from './hunt-driver';
 
 const getCardViews = () => screen.getAllByTestId('hunt-card', { includeHiddenElements: true });
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressElement } from '@/test/support/interactions';
+import { advanceTime, pressButton, pressElement } from '@/test/support/interactions';
 import { corpus } from '@/test/support/shipped-corpus';
 
-import { advanceTime, openHuntTab } from './hunt-driver';
+import { openHuntTab } from './hunt-driver';
 
 test('opening the tab does not prompt for the camera', async () => {
   const { camera } = await openHuntTab({ camera: { permission: 'undetermined' } });

@@ -9,7 +9,7 @@ import { selectHuntWordIds } from '@/lib/hunt/hunt-request';
 import { placeCards } from '@/lib/hunt/placement';
 import { createSeededRandom } from '@/lib/random';
 import { createFakeCamera } from '@/test/fakes/fake-camera';
-import { pressButton, waitUntilSettled } from '@/test/support/interactions';
+import { advanceTime, pressButton, waitUntilSettled } from '@/test/support/interactions';
 import { createTestServices, renderApp } from '@/test/support/render-app';
 import { createProgress } from '@/test/support/selection-context';
 import { corpus } from '@/test/support/shipped-corpus';
@@ -20,10 +20,6 @@ interface HuntOptions {
   camera?: Partial<SimulatedCameraState>;
   heading?: FakeHeadingOptions;
   hasScreenReader?: boolean;
-}
-
-export async function advanceTime(durationMs: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Replaces the inert `AppState` of the Jest preset, and returns a function that changes it. */

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressElement, typeText } from '@/test/support/interactions';
+import { populateUserTables } from '@/test/support/populate-user-tables';
 import { createTestServices, renderApp } from '@/test/support/render-app';
-import { seedProgress } from '@/test/support/seed-progress';
-import { openTestStore } from '@/test/support/test-store';
+import { readStoredProgress } from '@/test/support/test-store';
 
 const USER_CONTENT_CATEGORIES = /^(Word sets|Notes|Settings)$/;
 
@@ -19,13 +19,9 @@ async function confirmReset() {
   await pressButton('Reset');
 }
 
-async function readStoredProgress() {
-  return (await openTestStore(services)).getProgress();
-}
-
 beforeEach(async () => {
   services = await createTestServices();
-  initialProgress = await seedProgress(services);
+  initialProgress = await populateUserTables(services);
   await renderApp(services, { url: '/settings' });
   await pressButton('Reset progress');
 });
@@ -46,7 +42,7 @@ test('a reset with the switch on keeps word sets, notes and settings', async () 
   await pressElement(getKeepSwitch());
   await confirmReset();
 
-  const { profile, words, wordSets } = await readStoredProgress();
+  const { profile, words, wordSets } = await readStoredProgress(services);
   expect(profile).toMatchObject({ xp: 0, theme: 'dark' });
   expect(Object.values(words)).toMatchObject([{ note: 'see chronicle', collected: false }]);
   expect(wordSets).toEqual(initialProgress.wordSets);
@@ -62,7 +58,7 @@ test('Cancel erases nothing', async () => {
   await typeText(/to confirm/, 'erase');
   await pressButton('Cancel');
 
-  expect((await readStoredProgress()).profile).toEqual(initialProgress.profile);
+  expect((await readStoredProgress(services)).profile).toEqual(initialProgress.profile);
 });
 
 test('a completed reset is reported', async () => {

@@ -4,7 +4,7 @@ import { PALETTES } from '@/constants/palette';
 import { DEFAULT_SETTINGS } from '@/lib/progress/profile-rules';
 import { pressButton, pressElement } from '@/test/support/interactions';
 import { createTestServices, renderApp } from '@/test/support/render-app';
-import { openTestStore } from '@/test/support/test-store';
+import { readStoredProgress } from '@/test/support/test-store';
 
 let services;
 
@@ -21,7 +21,7 @@ test.each([
 ])('the %s "%s" stores only %j', async (role, name, expected) => {
   await pressElement(screen.getByRole(role, { name }));
 
-  const { profile } = (await openTestStore(services)).getProgress();
+  const { profile } = await readStoredProgress(services);
   expect(profile).toMatchObject({ ...DEFAULT_SETTINGS, ...expected });
 });
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { parseContextText } from '@/lib/corpus/context-text';
 import { pressButton, pressElement } from '@/test/support/interactions';
+import { playBoards } from '@/test/support/players/play-boards';
 import { playQuizBoard } from '@/test/support/players/quiz-player';
 import { createTestServices, renderApp } from '@/test/support/render-app';
 import { corpus } from '@/test/support/shipped-corpus';
@@ -32,10 +33,7 @@ function getGameRequest(app) {
 async function playFirstQuest() {
   await pressButton('Quest 1 of 3');
   const roundCount = corpus.getQuest(firstQuestId).wordIds.length;
-  for (let roundIndex = 0; roundIndex < roundCount; roundIndex += 1) {
-    await playQuizBoard();
-    await pressButton('Continue');
-  }
+  await playBoards(roundCount, () => playQuizBoard());
 }
 
 describe('reading', () => {

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { updateSettings } from '@/lib/progress/profile-rules';
 import { createTestServices, renderApp } from '@/test/support/render-app';
 import { corpus } from '@/test/support/shipped-corpus';
-import { openTestStore } from '@/test/support/test-store';
+import { openTestStore, readStoredProgress } from '@/test/support/test-store';
 
 export const [firstEra, secondEra] = corpus.eras;
 export const [firstChapter, secondChapter] = corpus.chapters;
@@ -31,7 +31,7 @@ export async function renderStory({ questIds = [], settings = {}, ...renderOptio
 }
 
 export async function readStoredChapters(services) {
-  return (await openTestStore(services)).getProgress().chapters;
+  return (await readStoredProgress(services)).chapters;
 }
 
 export function getButton(name: string | RegExp) {

@@ -5,6 +5,7 @@ import { startSpellingRound } from '@/test/components/games/shared/letters/start
 import { getHubGameUrl } from '@/test/support/game-url';
 import { getTextContent, pressButton, pressElement } from '@/test/support/interactions';
 import { playAnagramBoard } from '@/test/support/players/anagram-player';
+import { playBoards } from '@/test/support/players/play-boards';
 import { pressLetters } from '@/test/support/players/spelling-board';
 import { createTestServices, renderApp } from '@/test/support/render-app';
 
@@ -71,10 +72,7 @@ describe('one round', () => {
 test('ten solved rounds end with a result of 120 XP', async () => {
   await renderApp(await createTestServices(), { url: getHubGameUrl('anagram') });
 
-  for (let roundIndex = 0; roundIndex < 10; roundIndex += 1) {
-    await playAnagramBoard();
-    await pressButton('Continue');
-  }
+  await playBoards(10, () => playAnagramBoard());
 
   expect(screen.getByLabelText('+120 XP')).toBeOnTheScreen();
 });

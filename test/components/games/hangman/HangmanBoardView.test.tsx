@@ -3,8 +3,9 @@ import { AccessibilityInfo } from 'react-native';
 
 import { startSpellingRound } from '@/test/components/games/shared/letters/start-spelling-round';
 import { getHubGameUrl } from '@/test/support/game-url';
-import { getTextContent, pressButton } from '@/test/support/interactions';
+import { getTextContent } from '@/test/support/interactions';
 import { playHangmanBoard } from '@/test/support/players/hangman-player';
+import { playBoards } from '@/test/support/players/play-boards';
 import { pressLetters } from '@/test/support/players/spelling-board';
 import { createTestServices, renderApp } from '@/test/support/render-app';
 
@@ -64,10 +65,7 @@ test('a key plays the selection haptic', async () => {
 test('ten won rounds end with a result of 120 XP', async () => {
   await renderApp(await createTestServices(), { url: getHubGameUrl('hangman') });
 
-  for (let roundIndex = 0; roundIndex < 10; roundIndex += 1) {
-    await playHangmanBoard();
-    await pressButton('Continue');
-  }
+  await playBoards(10, () => playHangmanBoard());
 
   expect(screen.getByLabelText('+120 XP')).toBeOnTheScreen();
 });

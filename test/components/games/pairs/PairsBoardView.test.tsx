@@ -1,11 +1,11 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { MISMATCH_DURATION_MS } from '@/components/games/pairs/PairsBoardView';
 import { planSession } from '@/lib/games/session-plan';
 import { getFirstSentence } from '@/lib/text/sentences';
 import { getGameUrl } from '@/test/support/game-url';
-import { pressButton } from '@/test/support/interactions';
+import { advanceTime, pressButton } from '@/test/support/interactions';
 import {
   flipCard,
   getCard,
@@ -64,7 +64,7 @@ describe('a mismatch', () => {
   });
 
   test('turns back after its timeout', async () => {
-    await act(() => jest.advanceTimersByTimeAsync(MISMATCH_DURATION_MS));
+    await advanceTime(MISMATCH_DURATION_MS);
 
     expect(screen.getAllByLabelText(/face down/)).toHaveLength(12);
   });
@@ -78,7 +78,7 @@ test('a double tap on the second card does not skip the mismatch', async () => {
   await startPairs([firstPair.headwordIndex]);
 
   fireEvent.press(getCard(secondPair.meaningIndex));
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await advanceTime(100);
 
   expect(await flipCard(secondPair.meaningIndex)).toContain('not a pair');
 });

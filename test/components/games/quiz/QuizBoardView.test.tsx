@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getGameUrl } from '@/test/support/game-url';
 import { getTextContent, pressButton, pressElement } from '@/test/support/interactions';
+import { playBoards } from '@/test/support/players/play-boards';
 import { createTestServices, renderApp } from '@/test/support/render-app';
 import { corpus } from '@/test/support/shipped-corpus';
 import { openTestStore } from '@/test/support/test-store';
@@ -14,10 +15,7 @@ async function playReview(roundCount) {
   await (await openTestStore(services)).playQuiz(DUE_WORDS.map(({ id }) => id));
   services.clock.advanceDays(10);
   await renderApp(services, { url: getGameUrl({ origin: 'review' }) });
-  for (let roundIndex = 0; roundIndex < roundCount; roundIndex += 1) {
-    await pressElement(screen.getAllByTestId('quiz-option')[0]);
-    await pressButton('Continue');
-  }
+  await playBoards(roundCount, () => pressElement(screen.getAllByTestId('quiz-option')[0]));
 }
 
 function getPromptText() {

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { readTables } from '@/test/support/database-snapshot';
 import { getGameUrl } from '@/test/support/game-url';
 import { pressButton, pressElement } from '@/test/support/interactions';
+import { playBoards } from '@/test/support/players/play-boards';
 import { getQuizWord, playQuizBoard } from '@/test/support/players/quiz-player';
 import { createTestServices, renderApp } from '@/test/support/render-app';
 import { corpus } from '@/test/support/shipped-corpus';
@@ -15,10 +16,7 @@ async function finishQuest() {
     url: getGameUrl({ origin: 'quest', questId: quest.id }),
   });
   const wrongWord = getQuizWord();
-  for (const roundIndex of quest.wordIds.keys()) {
-    await playQuizBoard(roundIndex > 0);
-    await pressButton('Continue');
-  }
+  await playBoards(quest.wordIds.length, (roundIndex) => playQuizBoard(roundIndex > 0));
   return { app, wrongWord, driver: services.driver };
 }
 

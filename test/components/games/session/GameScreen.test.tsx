@@ -5,7 +5,7 @@ import { AccessibilityInfo, Dimensions } from 'react-native';
 import { updateSettings } from '@/lib/progress/profile-rules';
 import { readTables } from '@/test/support/database-snapshot';
 import { getHubGameUrl } from '@/test/support/game-url';
-import { pressButton, waitUntilSettled } from '@/test/support/interactions';
+import { advanceTime, pressButton, waitUntilSettled } from '@/test/support/interactions';
 import { getQuizOption, getQuizWord, playQuizBoard } from '@/test/support/players/quiz-player';
 import { createTestServices, renderApp } from '@/test/support/render-app';
 import { openTestStore } from '@/test/support/test-store';
@@ -78,7 +78,7 @@ describe('a double tap', () => {
     await startQuiz();
 
     fireEvent.press(getQuizOption(true));
-    await act(() => jest.advanceTimersByTimeAsync(100));
+    await advanceTime(100);
     await pressButton('Continue');
 
     expect(screen.getByTestId('feedback-panel')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { dragBetween, startDragGame } from '@/test/support/board-drag';
-import { pressButton } from '@/test/support/interactions';
+import { playBoards } from '@/test/support/players/play-boards';
 import {
   getEraTarget,
   getTimelineWord,
@@ -17,10 +17,7 @@ beforeEach(async () => {
 });
 
 test('ten rounds played by taps, eight of them correctly, reach the result', async () => {
-  for (let roundIndex = 0; roundIndex < 10; roundIndex += 1) {
-    await playTimelineBoard(roundIndex < 8);
-    await pressButton('Continue');
-  }
+  await playBoards(10, (roundIndex) => playTimelineBoard(roundIndex < 8));
 
   expect(screen.getByLabelText('+100 XP')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { dragBetween, startDragGame } from '@/test/support/board-drag';
-import { pressButton, pressElement } from '@/test/support/interactions';
+import { advanceTime, pressButton, pressElement } from '@/test/support/interactions';
 import {
   getEndCells,
   getWordSearchWords,
@@ -53,7 +53,7 @@ test('the reveal button marks the first unanswered word as revealed', async () =
 
 test('a double tap on the reveal button reveals one word', async () => {
   fireEvent.press(screen.getByLabelText('Show a word'));
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await advanceTime(100);
   await pressButton('Show a word');
 
   expect(screen.getByText('1 / 6')).toBeOnTheScreen();

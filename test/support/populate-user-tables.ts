@@ -4,9 +4,10 @@ import { saveNote, toggleFavourite } from '@/lib/progress/word-rules';
 
 import { corpus } from './shipped-corpus';
 import { openTestStore, type TestStoreServices } from './test-store';
+import { createTestWordSet } from './word-sets';
 
 /** Writes to every user table: a done chapter, a hunt, a favourite, a note, a set and settings. */
-export async function seedProgress(services: TestStoreServices) {
+export async function populateUserTables(services: TestStoreServices) {
   const wordId = corpus.words[0].id;
   const { commitChange, playQuests, getProgress } = await openTestStore(services);
   await playQuests(corpus.chapters[0].questIds);
@@ -15,9 +16,7 @@ export async function seedProgress(services: TestStoreServices) {
   );
   await commitChange((progress, now) => toggleFavourite(progress, wordId, now));
   await commitChange((progress, now) => saveNote(progress, wordId, 'see chronicle', now));
-  await commitChange((_progress, now) => ({
-    wordSets: [{ id: 'set-1', name: 'Class 5', wordIds: [wordId], createdAt: now.toISOString() }],
-  }));
+  await commitChange(() => ({ wordSets: [createTestWordSet(1)] }));
   await commitChange((progress) =>
     updateSettings(progress, { theme: 'dark', isDictionaryMode: true }),
   );
