@@ -3,7 +3,7 @@ import { StackActions } from 'expo-router/react-navigation';
 
 /**
  * Returns a function that closes every screen above the era map, the chapter list included.
- * `router.dismissTo('/')` would push a second map over an open chapter list.
+ * Navigating or dismissing to `/` would push a second map over an open chapter list.
  */
 export function useReturnToEraMap(): () => void {
   const navigation = useNavigation();

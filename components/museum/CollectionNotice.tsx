@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useReturnToEraMap } from '@/hooks/useReturnToEraMap';
 import { useSetting } from '@/hooks/useSetting';
 import type { MuseumEntry } from '@/lib/museum/entries';
 
@@ -14,6 +14,7 @@ interface CollectionNoticeProps {
 /** Explains why all `entries` are readable (dictionary mode) or why none is (a new collection). */
 export function CollectionNotice({ entries }: CollectionNoticeProps): ReactElement | null {
   const { t } = useTranslation();
+  const returnToEraMap = useReturnToEraMap();
   const [isDictionaryMode, saveDictionaryMode] = useSetting('isDictionaryMode');
   if (isDictionaryMode) {
     return (
@@ -33,7 +34,7 @@ export function CollectionNotice({ entries }: CollectionNoticeProps): ReactEleme
         title={t('museum.introduction.title')}
         message={t('museum.introduction.message')}
         actionLabel={t('museum.introduction.action')}
-        onAction={() => router.navigate('/')}
+        onAction={returnToEraMap}
       />
     );
   }

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { openChapter } from '@/components/navigation/routes';
 import { AppText } from '@/components/ui/AppText';
 import { BarkPanel } from '@/components/ui/BarkPanel';
 import { IconDisc } from '@/components/ui/IconDisc';
@@ -14,11 +15,12 @@ import { Sheet } from '@/components/ui/overlay/Sheet';
 import { Pictogram } from '@/components/ui/Pictogram';
 import { SPACING } from '@/constants/dimensions';
 import { usePalette } from '@/hooks/useAppearance';
+import { useChapterStatus } from '@/hooks/useChapterStatus';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useCorpus, useProgress } from '@/hooks/useProgress';
+import { useCorpus } from '@/hooks/useProgress';
+import { useReturnToEraMap } from '@/hooks/useReturnToEraMap';
 import type { Word } from '@/lib/corpus/types';
 import { getFirstLetter } from '@/lib/museum/entries';
-import { getChapterStatus } from '@/lib/progress/chapter-rules';
 
 interface HiddenWordSheetProps {
   word: Word;
@@ -28,37 +30,36 @@ interface HiddenWordSheetProps {
 /** Lists where `word` can be collected. It omits the chapter's title, which may contain the word. */
 export function HiddenWordSheet({ word, onClose }: HiddenWordSheetProps): ReactElement {
   const { t } = useTranslation();
+  const returnToEraMap = useReturnToEraMap();
   const palette = usePalette();
   const corpus = useCorpus();
   const era = corpus.getEra(word.eraId).title[useLanguage()];
   const { order } = corpus.getChapter(word.chapterId);
-  const isLocked = useProgress(
-    ({ chapters }) => getChapterStatus(corpus, chapters, word.chapterId) === 'locked',
-  );
+  const isLocked = useChapterStatus(word.chapterId) === 'locked';
   const destinations = [
     {
       icon: ScrollText,
       title: t('museum.hidden.chapter', { era, order }),
       subtitle: t(isLocked ? 'museum.hidden.lockedChapterHint' : 'museum.hidden.chapterHint'),
-      path: isLocked ? '/' : `/chapter/${word.chapterId}`,
+      navigate: isLocked ? returnToEraMap : () => openChapter(word.chapterId),
     },
     {
       icon: Puzzle,
       title: t('common.tabs.games'),
       subtitle: t('museum.hidden.gamesHint'),
-      path: '/games',
+      navigate: () => router.navigate('/games'),
     },
     {
       icon: Scan,
       title: t('common.tabs.hunt'),
       subtitle: t('museum.hidden.huntHint'),
-      path: '/hunt',
+      navigate: () => router.navigate('/hunt'),
     },
   ];
 
-  function openDestination(path: string): void {
+  function openDestination(navigate: () => void): void {
     onClose();
-    router.navigate(path);
+    navigate();
   }
 
   return (
@@ -75,12 +76,12 @@ export function HiddenWordSheet({ word, onClose }: HiddenWordSheetProps): ReactE
         </View>
       </BarkPanel>
       <View>
-        {destinations.map(({ icon, path, ...texts }) => (
+        {destinations.map(({ icon, navigate, ...texts }) => (
           <ListRow
-            key={path}
+            key={texts.title}
             {...texts}
             leading={<IconDisc icon={icon} tone="primary" />}
-            onPress={() => openDestination(path)}
+            onPress={() => openDestination(navigate)}
           />
         ))}
       </View>

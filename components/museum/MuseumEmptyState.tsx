@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { StateView } from '@/components/ui/StateView';
 import type { MuseumState } from '@/hooks/museum/useMuseumState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useReturnToEraMap } from '@/hooks/useReturnToEraMap';
 import { useSetting } from '@/hooks/useSetting';
 import type { MuseumFilter } from '@/lib/museum/entries';
 
@@ -28,9 +29,10 @@ function getEmptyReason(museum: MuseumState): EmptyReason {
 /** Says why there are no entries to show, and offers the next step. */
 export function MuseumEmptyState({ museum }: MuseumEmptyStateProps): ReactElement {
   const { t } = useTranslation();
+  const returnToEraMap = useReturnToEraMap();
   const [, saveDictionaryMode] = useSetting('isDictionaryMode');
   const states: Record<EmptyReason, { pictogram: string; onAction: () => void }> = {
-    collected: { pictogram: 'greek-temple', onAction: () => router.navigate('/') },
+    collected: { pictogram: 'greek-temple', onAction: returnToEraMap },
     learned: { pictogram: 'laurels', onAction: () => router.navigate('/games') },
     favourite: { pictogram: 'crowned-heart', onAction: () => museum.changeFilter('all') },
     hiddenMatches: { pictogram: 'open-book', onAction: () => saveDictionaryMode(true) },

@@ -1,9 +1,9 @@
 import { Redirect } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { useChapterStatus } from '@/hooks/story/useChapterStatus';
+import { useChapterStatus } from '@/hooks/useChapterStatus';
 import { useCorpus, useProgressStore } from '@/hooks/useProgress';
 import { findNextChapter } from '@/lib/story/story-order';
 

@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { sortByHeadword } from '@/lib/museum/entries';
 import { removeStressMarks } from '@/lib/text/normalize';
-import { getTextContent, pressButton, pressElement, typeText } from '@/test/support/interactions';
+import {
+  getTextContent,
+  openTab,
+  pressButton,
+  pressElement,
+  typeText,
+} from '@/test/support/interactions';
 import { createTestServices, renderApp } from '@/test/support/render-app';
 import { corpus, getWordByText } from '@/test/support/shipped-corpus';
 import { openTestStore } from '@/test/support/test-store';
@@ -130,5 +137,36 @@ describe('dictionary mode', () => {
     await pressButton('Turn off');
 
     expect(screen.queryByText(veche.meaning.en)).toBeNull();
+  });
+});
+
+describe('with a chapter list open in the story tab', () => {
+  test.each([
+    ['the introduction', () => pressButton('Begin')],
+    [
+      'the empty collection',
+      async () => {
+        await pressButton('Collected');
+        await pressButton('Go to the story');
+      },
+    ],
+    [
+      'the locked chapter of a hidden word',
+      async () => {
+        const lockedWordIndex = sortByHeadword(corpus.getEraWords('early-rus')).findIndex(
+          ({ chapterId }) => chapterId !== corpus.chapters[0].id,
+        );
+        await pressElement(getSilhouettes()[lockedWordIndex]);
+        await pressButton(/^Early Rus, chapter/);
+      },
+    ],
+  ])('%s leads to the era map with an empty back stack', async (_linkName, pressLink) => {
+    const app = await renderApp(await createTestServices(), { url: '/era/early-rus' });
+    await openTab('Museum');
+
+    await pressLink();
+
+    expect(app.getPathname()).toBe('/');
+    expect(router.canGoBack()).toBe(false);
   });
 });
