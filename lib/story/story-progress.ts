@@ -26,10 +26,18 @@ export function findCurrentChapter(
   return corpus.chapters.find(({ id }) => chapters[id]?.status !== 'done');
 }
 
+/** A corpus update can add or retire quests, so `questsDone` may differ from `chapter.questIds`. */
+function getDoneQuestIds({ id, questIds }: Chapter, chapters: Progress['chapters']): string[] {
+  const stored = chapters[id];
+  return stored?.status === 'done'
+    ? questIds
+    : questIds.filter((questId) => stored?.questsDone.includes(questId));
+}
+
 export function getEraStep(corpus: CorpusIndex, chapters: Progress['chapters'], era: Era): EraStep {
   const eraChapters = corpus.getEraChapters(era.id);
   const questIds = eraChapters.flatMap((chapter) => chapter.questIds);
-  const doneQuestIds = eraChapters.flatMap(({ id }) => chapters[id]?.questsDone ?? []);
+  const doneQuestIds = eraChapters.flatMap((chapter) => getDoneQuestIds(chapter, chapters));
   const fraction = doneQuestIds.length / questIds.length;
   if (findCurrentChapter(corpus, chapters)?.eraId === era.id) {
     return { era, fraction, status: 'current' };

@@ -57,6 +57,21 @@ describe('getEraStep', () => {
     expect(statuses).toEqual(['done', 'current', 'locked', 'locked', 'locked']);
   });
 
+  test('a finished era stays done after a corpus update adds a quest to it', () => {
+    const chapters = createDoneChapters(firstEraChapters);
+    chapters[firstChapter.id].questsDone = firstChapter.questIds.slice(1);
+
+    expect(getEraStep(corpus, chapters, firstEra)).toMatchObject({ status: 'done', fraction: 1 });
+  });
+
+  test('the fraction ignores a retired quest', () => {
+    const chapters = {
+      [firstChapter.id]: { ...firstQuestDone[firstChapter.id], questsDone: ['retired'] },
+    };
+
+    expect(getEraStep(corpus, chapters, firstEra).fraction).toBe(0);
+  });
+
   test('the fraction counts quests of unfinished chapters', () => {
     const questCount = firstEraChapters.flatMap((chapter) => chapter.questIds).length;
 
