@@ -41,7 +41,7 @@ function WordSetContent({ wordSet }: WordSetProps): ReactElement {
 
 export function WordSetScreen({ wordSet }: WordSetProps): ReactElement {
   const { t } = useTranslation();
-  const isEmpty = wordSet.wordIds.length === 0;
+  const isEmpty = getWordSetWords(wordSet, useCorpus()).length === 0;
   return (
     <Screen
       header={<WordSetHeader wordSet={wordSet} />}

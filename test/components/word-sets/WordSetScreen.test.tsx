@@ -47,3 +47,9 @@ test('a game that needs more words leads to the picker', async () => {
 
   expect(screen.getByLabelText('Search words')).toBeOnTheScreen();
 });
+
+test('a set whose words are all retired shows the empty state', async () => {
+  await renderWithWordSets([{ ...wordSet, wordIds: ['retired'] }], `/word-sets/${wordSet.id}`);
+
+  expect(screen.getByText('No words yet')).toBeOnTheScreen();
+});
