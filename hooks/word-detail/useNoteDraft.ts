@@ -23,6 +23,7 @@ export function useNoteDraft(wordId: string): NoteDraft {
   const storedNote = useProgress((progress) => progress.words[wordId]?.note ?? '');
   const [text, setText] = useState(storedNote);
   const isAutosavePending = useRef(false);
+  const pendingWriteCount = useRef(0);
   const isTooLong = getNoteLength(text) > MAX_NOTE_LENGTH;
 
   function changeText(nextText: string): void {
@@ -35,10 +36,13 @@ export function useNoteDraft(wordId: string): NoteDraft {
     if (isTooLong) {
       return false;
     }
-    if (text.trim() === storedNote) {
+    // A pending write is about to replace `storedNote`.
+    if (text.trim() === storedNote && pendingWriteCount.current === 0) {
       return true;
     }
+    pendingWriteCount.current += 1;
     const change = await commitChange((progress, now) => saveNote(progress, wordId, text, now));
+    pendingWriteCount.current -= 1;
     return change !== null;
   }
 

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppState, BackHandler, Dimensions } from 'react-native';
 
-import { pressButton, waitUntilSettled } from '@/test/support/interactions';
+import { advanceTime, pressButton, typeText, waitUntilSettled } from '@/test/support/interactions';
 import { readNoteAfterRestart, renderWordWithNote, typeNote } from '@/test/support/word-note';
 
 const OVERLONG_TEXT = 'я'.repeat(503);
@@ -116,6 +116,19 @@ describe('text over the limit', () => {
 
     expect(await readNoteAfterRestart(services)).toBe('original');
   });
+});
+
+test('restoring the stored text during a slow autosave keeps that text', async () => {
+  const services = await renderWordWithNote('original');
+  services.driver.latencyMs = 1000;
+  await typeNote('draft');
+  await waitUntilSettled();
+
+  await typeText('Note text', 'original');
+  await pressButton('Done');
+  await advanceTime(10_000);
+
+  expect(await readNoteAfterRestart(services)).toBe('original');
 });
 
 test('a cancelled failed write keeps the typed text', async () => {
