@@ -8,21 +8,24 @@ import { createSqlRepository } from '@/services/database/sql-repository';
 import { createExpoFeedbackPlayer } from '@/services/feedback/expo-feedback-player';
 import type { Services } from '@/services/services';
 
+import { simulateDatabaseState } from './database/database-states';
 import { createHuntStandIns } from './hunt/hunt-stand-ins';
 import { createSampleRepository } from './samples/sample-progress';
 
 /**
  * Creates the services of the browser preview. The `seed` query parameter makes the games
- * repeatable, and `sample` replaces the stored progress with a sample.
+ * repeatable, `sample` replaces the stored progress with a sample, and `database` selects a storage
+ * fault.
  */
 export function createBrowserServices(): Services {
   const url = new URL(window.location.href);
   const seed = url.searchParams.get('seed');
   const sampleName = url.searchParams.get('sample');
   const driver = createExpoSqlDriver();
+  const appDriver = simulateDatabaseState(driver, url.searchParams.get('database') ?? 'available');
   const services: Services = {
     ...createHuntStandIns(),
-    repository: createSqlRepository(driver, bundledCorpus),
+    repository: createSqlRepository(appDriver, bundledCorpus),
     clock: systemClock,
     random: seed === null ? Math.random : createSeededRandom(Number(seed)),
     createId: randomUUID,

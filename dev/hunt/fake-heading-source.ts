@@ -5,14 +5,13 @@ import type {
   PoseListener,
 } from '@/services/heading/heading-source';
 
-import { simulateLatency } from './simulate-latency';
+import { simulateLatency } from '../simulate-latency';
 
 export interface FakeHeadingOptions {
   /** `none` has no tracker, `refusing` rejects, and `silent` has a tracker that emits nothing. */
   sensors?: 'available' | 'none' | 'refusing' | 'silent';
   /** Delay of `createTracker`. */
   latencyMs?: number;
-  hasScreenReader?: boolean;
 }
 
 export interface FakeHeadingSource extends HeadingSource, HeadingTracker {
@@ -26,7 +25,6 @@ export interface FakeHeadingSource extends HeadingSource, HeadingTracker {
 export function createFakeHeadingSource({
   sensors = 'available',
   latencyMs = 0,
-  hasScreenReader = false,
 }: FakeHeadingOptions = {}): FakeHeadingSource {
   const listeners = new Set<PoseListener>();
   let pose = createPose({ headingDeg: 0, elevationDeg: 0 });
@@ -48,7 +46,6 @@ export function createFakeHeadingSource({
       }
       return sensors === 'none' ? null : { subscribe };
     },
-    isScreenReaderEnabled: () => Promise.resolve(hasScreenReader),
     setDirection(direction, rollDeg = 0) {
       pose = rollPose(createPose(direction), rollDeg);
       if (sensors === 'available') {

@@ -6,7 +6,7 @@ import type {
   CameraService,
 } from '@/services/camera/camera-service';
 
-import { simulateLatency } from './simulate-latency';
+import { simulateLatency } from '../simulate-latency';
 
 export interface SimulatedCameraState {
   permission: CameraPermission;

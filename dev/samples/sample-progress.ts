@@ -2,9 +2,11 @@ import { resetProgress } from '@/lib/progress/profile-rules';
 import type { ProgressChange } from '@/lib/progress/types';
 import { saveNote, toggleFavourite } from '@/lib/progress/word-rules';
 import { createSeededRandom } from '@/lib/random';
+import { bundledCorpus } from '@/services/database/bundled-corpus';
 import { upsertChangedRows, writeChange } from '@/services/database/progress-queries';
 import type { Repository } from '@/services/database/repository';
 import type { SqlDriver } from '@/services/database/sql-driver';
+import { createSqlRepository } from '@/services/database/sql-repository';
 import { runTransaction } from '@/services/database/transaction';
 import type { StoreServices } from '@/services/services';
 import { openProgressStore } from '@/store/launch-store';
@@ -91,7 +93,9 @@ export function createSampleRepository(
   return {
     ...services.repository,
     async openDatabase(now) {
-      const changes = await createSampleChanges(services, storyFraction);
+      // `services.repository` may have injected faults, which must not affect the sample.
+      const repository = createSqlRepository(driver, bundledCorpus);
+      const changes = await createSampleChanges({ ...services, repository }, storyFraction);
       await runTransaction(driver, async () => {
         await writeChange(driver, { isReset: true });
         await upsertChangedRows(driver, changes);

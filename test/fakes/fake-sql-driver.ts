@@ -1,15 +1,9 @@
 import initSqlJs from 'sql.js';
 
-import { simulateLatency } from '@/dev/hunt/simulate-latency';
-import type { SqlDriver, SqlRow } from '@/services/database/sql-driver';
+import { type FaultySqlDriver, injectFaults } from '@/dev/database/inject-faults';
+import type { SqlRow } from '@/services/database/sql-driver';
 
-export interface FakeSqlDriver extends SqlDriver {
-  /** Delay before each statement. */
-  latencyMs: number;
-  /** Rejects every statement. */
-  isUnavailable: boolean;
-  /** Rejects the statements for which it returns true. */
-  shouldFail: (statement: string) => boolean;
+export interface FakeSqlDriver extends FaultySqlDriver {
   /** Returns the database file. Like a process exit, this discards an open transaction. */
   exportFile: () => Uint8Array;
 }
@@ -19,28 +13,17 @@ export async function createFakeSqlDriver(file?: Uint8Array): Promise<FakeSqlDri
   const { Database } = await initSqlJs();
   let database = new Database(file?.slice());
 
-  async function simulateFaults(statement: string) {
-    await simulateLatency(driver.latencyMs);
-    if (driver.isUnavailable || driver.shouldFail(statement)) {
-      throw new Error('disk I/O error');
-    }
+  function exportFile() {
+    // SAVEPOINT opens a transaction if none is open, so ROLLBACK is valid in both cases.
+    database.exec('SAVEPOINT process_exit; ROLLBACK');
+    return database.export();
   }
 
-  const driver: FakeSqlDriver = {
-    latencyMs: 0,
-    isUnavailable: false,
-    shouldFail: () => false,
-    exportFile() {
-      // SAVEPOINT opens a transaction if none is open, so ROLLBACK is valid in both cases.
-      database.exec('SAVEPOINT process_exit; ROLLBACK');
-      return database.export();
-    },
+  const driver = injectFaults({
     async executeScript(script) {
-      await simulateFaults(script);
       database.exec(script);
     },
     async executeStatement(statement, parameters) {
-      await simulateFaults(statement);
       const prepared = database.prepare(statement, parameters);
       try {
         const rows: SqlRow[] = [];
@@ -52,11 +35,11 @@ export async function createFakeSqlDriver(file?: Uint8Array): Promise<FakeSqlDri
         prepared.free();
       }
     },
-    deleteDatabase() {
+    async deleteDatabase() {
       database.close();
       database = new Database();
-      return Promise.resolve();
     },
-  };
-  return driver;
+  });
+  // The wrapper reads its faults from `driver`, so a copy would ignore later assignments.
+  return Object.assign(driver, { exportFile });
 }
