@@ -1,4 +1,4 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, type CDPSession, expect, type Page } from '@playwright/test';
 
 /** Window sizes in dp, with the safe-area insets of a typical device of that size. */
 export const DEVICES = {
@@ -14,21 +14,25 @@ export const DEVICES = {
 
 export type DeviceName = keyof typeof DEVICES;
 
+const cdpSessions = new WeakMap<Page, CDPSession>();
+
 /** Resizes the window, as a rotation does. */
 export async function emulateDevice(page: Page, deviceName: DeviceName) {
   const { viewport, insets } = DEVICES[deviceName];
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await cdpSessions.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.setViewportSize(viewport);
 }
 
 /** Starts on a phone, and fails the test on a console error or a request that leaves localhost. */
-export const test = base.extend({
-  page: async ({ page }, runTest) => {
+export const test = base.extend<{ expectedError?: string }>({
+  /** Part of the message of an error that the test causes on purpose. */
+  expectedError: [undefined, { option: true }],
+  page: async ({ page, expectedError }, runTest) => {
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(`Uncaught error: ${error.message}`));
     page.on('console', (message) => {
-      if (message.type() === 'error') {
+      const isExpected = expectedError !== undefined && message.text().includes(expectedError);
+      if (message.type() === 'error' && !isExpected) {
         problems.push(`Console error: ${message.text()}`);
       }
     });
@@ -39,6 +43,7 @@ export const test = base.extend({
         return route.abort();
       },
     );
+    cdpSessions.set(page, await page.context().newCDPSession(page));
     await emulateDevice(page, 'phone');
     await runTest(page);
     expect(problems).toEqual([]);

@@ -1,0 +1,68 @@
+import { LANGUAGES } from '@/lib/corpus/types';
+
+import { test } from '../support/fixtures';
+import { createAppDriver } from './app-driver';
+import type { ReachedState } from './reached-state';
+import type { Scene, SceneContext } from './scene';
+import { ERROR_SCENES } from './scenes/errors';
+import { GAME_SCENES } from './scenes/games';
+import { HUB_SCENES } from './scenes/hub';
+import { HUNT_SCENES } from './scenes/hunt';
+import { MUSEUM_SCENES } from './scenes/museum';
+import { PROFILE_SCENES } from './scenes/profile';
+import { QUEST_SCENES } from './scenes/quests';
+import { STORY_SCENES } from './scenes/story';
+import { WORD_SET_SCENES } from './scenes/word-sets';
+
+const SCENES_BY_AREA: Record<string, Scene[]> = {
+  story: STORY_SCENES,
+  quests: QUEST_SCENES,
+  hub: HUB_SCENES,
+  games: GAME_SCENES,
+  hunt: HUNT_SCENES,
+  museum: MUSEUM_SCENES,
+  'word-sets': WORD_SET_SCENES,
+  profile: PROFILE_SCENES,
+  errors: ERROR_SCENES,
+};
+
+const SCENES = Object.entries(SCENES_BY_AREA).flatMap(([area, scenes]) =>
+  scenes.map((scene) => ({ ...scene, area })),
+);
+
+/**
+ * Registers one test for each scene and language, tagged with its area and language. The test
+ * calls `inspectState` at each state, and continues at the size at which that call ends.
+ */
+export function registerTour(inspectState: (state: ReachedState) => Promise<void>) {
+  test.describe.configure({ mode: 'parallel', timeout: 300_000 });
+  // With reduced motion, elements appear at their final positions and no animation loops.
+  test.use({ contextOptions: { reducedMotion: 'reduce' }, actionTimeout: 60_000 });
+
+  for (const [sceneIndex, { area, name, expectedError, visitStates }] of SCENES.entries()) {
+    test.describe(() => {
+      test.use({ expectedError });
+      for (const language of LANGUAGES) {
+        test.describe(language, { tag: [`@${area}`, `@${language}`] }, () => {
+          test.use({ locale: language });
+          test(name, async ({ page }) => {
+            const capture: SceneContext['capture'] = async (stateName, subject, opener) => {
+              const state = {
+                page,
+                language,
+                sceneNumber: sceneIndex + 1,
+                stateName,
+                subject,
+                opener,
+              };
+              await opener?.tap();
+              await subject.waitFor();
+              await inspectState(state);
+            };
+            await visitStates({ ...createAppDriver(page, language), capture });
+          });
+        });
+      }
+    });
+  }
+}
