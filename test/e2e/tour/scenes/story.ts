@@ -23,7 +23,8 @@ export const STORY_SCENES: Scene[] = [
       await app.capture('chapter-locked-sheet', sheetButton, lockedChapterCard);
       await app.tapButton('story.locked.toCurrentChapter');
       await app.capture('chapter', app.getHeading(firstChapter.title[app.language]));
-      await app.capture('chapter-words', app.getText('story.chapter.words'));
+      const { meaning } = corpus.getChapterWords(firstChapter.id)[2];
+      await app.capture('chapter-words', app.getButtonWithText(meaning[app.language]));
       await app.capture('chapter-quests', app.getText('story.chapter.questStatuses.current'));
       await app.page.getByRole('link').first().tap();
       await app.capture('chapter-word-sheet', app.getButton('story.chapter.wordDetail'));
