@@ -22,7 +22,7 @@ function SourceCard({ source }: { source: Source }): ReactElement {
         {[author?.[language], centuryLabel[language]].filter(Boolean).join(' · ')}
       </AppText>
       <AppText variant="footnote" color="textMuted" selectable>
-        {credit}
+        {credit[language]}
       </AppText>
     </Card>
   );

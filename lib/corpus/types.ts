@@ -61,7 +61,7 @@ export interface Source {
   /** Approximate year of composition. It orders the sources and is never displayed. */
   year: number;
   /** The edition from which the citations were taken. */
-  credit: string;
+  credit: LocalizedText;
 }
 
 /** A citation that contains the word. */

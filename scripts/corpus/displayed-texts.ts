@@ -45,7 +45,7 @@ function listSourceFields(source: Source): Field[] {
     { fieldName: 'title', value: source.title, families: SANS },
     { fieldName: 'author', value: source.author, families: SANS },
     { fieldName: 'centuryLabel', value: source.centuryLabel, families: SANS },
-    { fieldName: 'credit', value: { en: source.credit }, families: SANS, isVerbatim: true },
+    { fieldName: 'credit', value: source.credit, families: SANS, isVerbatim: true },
   ];
 }
 

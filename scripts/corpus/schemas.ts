@@ -80,7 +80,7 @@ export const sourcesFileSchema = z.record(
     author: localizedTextSchema.optional(),
     centuryLabel: localizedTextSchema,
     year: z.int(),
-    credit: textSchema,
+    credit: localizedTextSchema,
   }),
 );
 

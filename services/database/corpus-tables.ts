@@ -25,7 +25,7 @@ export const SOURCE_TABLE: Table<Source> = {
     author: 'json',
     centuryLabel: 'json',
     year: 'scalar',
-    credit: 'scalar',
+    credit: 'json',
   },
 };
 

@@ -50,7 +50,7 @@ test('a cited work is shown with its credit', async () => {
   await pressButton('Cited works');
 
   expect(screen.getAllByTestId('source-card')[0]).toHaveTextContent(title.en, { exact: false });
-  expect(screen.getAllByTestId('source-card')[0]).toHaveTextContent(credit, { exact: false });
+  expect(screen.getAllByTestId('source-card')[0]).toHaveTextContent(credit.en, { exact: false });
 });
 
 test('the list of cited works is virtualised', async () => {
