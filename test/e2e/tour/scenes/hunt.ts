@@ -33,6 +33,9 @@ export const HUNT_SCENES: Scene[] = [
       await app.openApp('/hunt');
       await app.capture('hunt-start', app.getHeading(app.t('hunt.title')));
       await app.capture('hunt-start-end', app.getText('hunt.start.privacy'));
+      await app.tapRow('common.allEras');
+      await app.capture('hunt-era-sheet', app.getButton('common.close'));
+      await app.tapButton('common.close');
       await app.tapButton('hunt.start.allowAndBegin');
       await app.capture('hunt-live', app.getText('hunt.hints.sensors'));
       await app.tapButton('common.howToPlay');
