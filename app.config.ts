@@ -99,6 +99,8 @@ export function createAppConfig({ isDevelopment, rootDirectory }: AppConfigOptio
         'expo-audio',
         { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
       ],
+      // An app built with the iOS 27 SDK terminates at launch without the scene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         'expo-camera',
         {

@@ -68,6 +68,10 @@ describe('Android release configuration', () => {
 });
 
 describe('iOS release configuration', () => {
+  it('adopts the scene life cycle that the iOS 27 SDK requires', () => {
+    expect(ios.infoPlist).toHaveProperty('UIApplicationSceneManifest');
+  });
+
   it.each(['NSCameraUsageDescription', 'NSMotionUsageDescription'])(
     'names the word hunt as the purpose in %s',
     (key) => {
