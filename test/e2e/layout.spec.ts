@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
 import { findHorizontalOverflow } from './tour/horizontal-overflow';
-import { DEVICE_ORDER, showOnDevice } from './tour/reached-state';
+import { showOnDevice } from './tour/reached-state';
 import { registerTour } from './tour/register-tour';
 
 const expectSoftly = expect.configure({ soft: true });
@@ -10,7 +10,7 @@ const expectSoftly = expect.configure({ soft: true });
 test.describe('nothing overflows horizontally', () => {
   registerTour(async (state) => {
     const { page, stateName } = state;
-    for (const deviceName of DEVICE_ORDER) {
+    for (const deviceName of state.variant.deviceNames) {
       await showOnDevice(state, deviceName);
       await expectSoftly
         .poll(() => findHorizontalOverflow(page), { message: `${stateName} on ${deviceName}` })

@@ -1,12 +1,16 @@
 import type { Page } from '@playwright/test';
 
 import { createTranslator } from '@/i18n/create-translator';
-import type { Language } from '@/lib/corpus/types';
+
+import type { TourVariant } from './variants';
 
 export type AppDriver = ReturnType<typeof createAppDriver>;
 
 /** Creates locators and actions that find elements by translation key, in `language`. */
-export function createAppDriver(page: Page, language: Language) {
+export function createAppDriver(
+  page: Page,
+  { language, fontScale }: Pick<TourVariant, 'language' | 'fontScale'>,
+) {
   const { t } = createTranslator(language);
   const getButton = (key: string, values?: object) =>
     page.getByRole('button', { name: t(key, values), exact: true });
@@ -24,7 +28,7 @@ export function createAppDriver(page: Page, language: Language) {
     getHeading: (text: string) => page.getByRole('heading', { name: text }).first(),
     /** Loads `path` with a fixed random seed and the preview's query `parameters`. */
     async openApp(path: string, parameters: Record<string, string> = {}) {
-      const query = new URLSearchParams({ seed: '1', ...parameters });
+      const query = new URLSearchParams({ seed: '1', fontScale: String(fontScale), ...parameters });
       await page.goto(`${path}${path.includes('?') ? '&' : '?'}${query}`);
     },
     tapButton: (key: string, values?: object) => getButton(key, values).tap(),

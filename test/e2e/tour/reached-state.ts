@@ -1,28 +1,18 @@
 import type { Locator, Page } from '@playwright/test';
 
-import type { Language } from '@/lib/corpus/types';
-
 import { type DeviceName, emulateDevice } from '../support/fixtures';
 import { waitForStableDom } from './timing';
+import type { TourVariant } from './variants';
 
 /** A state that a scene has passed to `capture`. */
 export interface ReachedState {
   page: Page;
-  language: Language;
+  variant: TourVariant;
   sceneNumber: number;
   stateName: string;
   subject: Locator;
   opener?: Locator;
 }
-
-/** Ends with the phone, on which the scene continues. */
-export const DEVICE_ORDER: DeviceName[] = [
-  'smallPhone',
-  'phoneLandscape',
-  'tabletLandscape',
-  'tablet',
-  'phone',
-];
 
 /** Resizes the window, and waits until the state is laid out at the new size. */
 export async function showOnDevice(

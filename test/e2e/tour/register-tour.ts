@@ -1,5 +1,3 @@
-import { LANGUAGES } from '@/lib/corpus/types';
-
 import { test } from '../support/fixtures';
 import { createAppDriver } from './app-driver';
 import type { ReachedState } from './reached-state';
@@ -13,6 +11,7 @@ import { PROFILE_SCENES } from './scenes/profile';
 import { QUEST_SCENES } from './scenes/quests';
 import { STORY_SCENES } from './scenes/story';
 import { WORD_SET_SCENES } from './scenes/word-sets';
+import { TOUR_VARIANTS } from './variants';
 
 const SCENES_BY_AREA: Record<string, Scene[]> = {
   story: STORY_SCENES,
@@ -31,7 +30,7 @@ const SCENES = Object.entries(SCENES_BY_AREA).flatMap(([area, scenes]) =>
 );
 
 /**
- * Registers one test for each scene and language, tagged with its area and language. The test
+ * Registers one test for each scene and variant, tagged with its area and variant. The test
  * calls `inspectState` at each state, and continues at the size at which that call ends.
  */
 export function registerTour(inspectState: (state: ReachedState) => Promise<void>) {
@@ -42,14 +41,14 @@ export function registerTour(inspectState: (state: ReachedState) => Promise<void
   for (const [sceneIndex, { area, name, expectedError, visitStates }] of SCENES.entries()) {
     test.describe(() => {
       test.use({ expectedError });
-      for (const language of LANGUAGES) {
-        test.describe(language, { tag: [`@${area}`, `@${language}`] }, () => {
-          test.use({ locale: language });
+      for (const variant of TOUR_VARIANTS) {
+        test.describe(variant.name, { tag: [`@${area}`, `@${variant.name}`] }, () => {
+          test.use({ locale: variant.language });
           test(name, async ({ page }) => {
             const capture: SceneContext['capture'] = async (stateName, subject, opener) => {
               const state = {
                 page,
-                language,
+                variant,
                 sceneNumber: sceneIndex + 1,
                 stateName,
                 subject,
@@ -59,7 +58,7 @@ export function registerTour(inspectState: (state: ReachedState) => Promise<void
               await subject.waitFor();
               await inspectState(state);
             };
-            await visitStates({ ...createAppDriver(page, language), capture });
+            await visitStates({ ...createAppDriver(page, variant), capture });
           });
         });
       }

@@ -1,6 +1,6 @@
 import { LONG_DURATION_MS, SHORT_DURATION_MS } from '@/constants/motion';
 
-import { DEVICE_ORDER, type ReachedState, showOnDevice } from './reached-state';
+import { type ReachedState, showOnDevice } from './reached-state';
 import { registerTour } from './register-tour';
 import { waitForStableDom } from './timing';
 
@@ -8,9 +8,9 @@ import { waitForStableDom } from './timing';
 const STABLE_DURATION_MS = LONG_DURATION_MS + SHORT_DURATION_MS;
 
 async function saveScreenshot(state: ReachedState, colorScheme: 'light' | 'dark') {
-  const { page, language, sceneNumber, stateName, subject } = state;
+  const { page, variant, sceneNumber, stateName, subject } = state;
   const { width, height } = page.viewportSize();
-  const variantName = `${width}x${height}-${colorScheme}-${language}`;
+  const variantName = `${width}x${height}-${colorScheme}-${variant.name}`;
   const fileName = `${String(sceneNumber).padStart(2, '0')}-${stateName}.png`;
   await page.emulateMedia({ colorScheme });
   await subject.scrollIntoViewIfNeeded();
@@ -22,7 +22,7 @@ registerTour(async (state) => {
   await waitForStableDom(state.page, STABLE_DURATION_MS);
   await showOnDevice(state, 'phone');
   await saveScreenshot(state, 'dark');
-  for (const deviceName of DEVICE_ORDER) {
+  for (const deviceName of state.variant.deviceNames) {
     await showOnDevice(state, deviceName);
     await saveScreenshot(state, 'light');
   }
