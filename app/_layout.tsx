@@ -1,4 +1,4 @@
-export { StackNavigator as default } from '@/components/navigation/StackNavigator';
+export { RootNavigator as default } from '@/components/navigation/RootNavigator';
 export { RenderErrorScreen as ErrorBoundary } from '@/components/root/RenderErrorScreen';
 
 /** Keeps the tabs below every other screen, so that Back always has a destination. */

@@ -8,6 +8,7 @@ import { createSqlRepository } from '@/services/database/sql-repository';
 import { createExpoFeedbackPlayer } from '@/services/feedback/expo-feedback-player';
 import type { Services } from '@/services/services';
 
+import { createBrowserAccessibility } from './browser-accessibility';
 import { simulateDatabaseState } from './database/database-states';
 import { createHuntStandIns } from './hunt/hunt-stand-ins';
 import { createSampleRepository } from './samples/sample-progress';
@@ -30,6 +31,7 @@ export function createBrowserServices(): Services {
     random: seed === null ? Math.random : createSeededRandom(Number(seed)),
     createId: randomUUID,
     feedbackPlayer: createExpoFeedbackPlayer(),
+    accessibility: createBrowserAccessibility(url.searchParams),
     setSystemTheme(theme) {
       document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
     },

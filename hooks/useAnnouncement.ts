@@ -1,11 +1,13 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { useServices } from './useServices';
 
 /** Has the screen reader speak `message` when it first appears and whenever it changes. */
 export function useAnnouncement(message: string | undefined): void {
+  const { announceMessage } = useServices().accessibility;
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      announceMessage(message);
     }
-  }, [message]);
+  }, [announceMessage, message]);
 }

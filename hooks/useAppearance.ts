@@ -6,11 +6,14 @@ export interface AppAppearance {
   themeName: ThemeName;
   /** The system's Reduce Motion setting. Movement becomes a fade when it is on. */
   isMotionReduced: boolean;
+  /** The system text size as a multiple of the default. */
+  fontScale: number;
 }
 
 export const AppearanceContext = createContext<AppAppearance>({
   themeName: 'light',
   isMotionReduced: false,
+  fontScale: 1,
 });
 
 export function useAppearance(): AppAppearance {

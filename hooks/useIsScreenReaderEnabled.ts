@@ -5,7 +5,7 @@ import { useServices } from './useServices';
 
 /** Tracks whether VoiceOver or TalkBack is on. */
 export function useIsScreenReaderEnabled(): boolean {
-  const { isScreenReaderEnabled } = useServices();
+  const { isScreenReaderEnabled } = useServices().accessibility;
   const [isEnabled, setIsEnabled] = useState(false);
   useEffect(() => {
     void isScreenReaderEnabled().then(setIsEnabled);

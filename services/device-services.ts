@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
-import { AccessibilityInfo, Appearance } from 'react-native';
+import { Appearance } from 'react-native';
 
+import { deviceAccessibility } from './accessibility';
 import { createExpoCameraService } from './camera/expo-camera-service';
 import { systemClock } from './clock';
 import { bundledCorpus } from './database/bundled-corpus';
@@ -19,7 +20,7 @@ export function createDeviceServices(): Services {
     headingSource: createExpoHeadingSource(),
     camera: createExpoCameraService(),
     feedbackPlayer: createExpoFeedbackPlayer(),
-    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+    accessibility: deviceAccessibility,
     setSystemTheme: (theme) =>
       Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   };

@@ -1,6 +1,7 @@
 import type { ThemePreference } from '@/lib/progress/types';
 import type { RandomSource } from '@/lib/random';
 
+import type { AccessibilityService } from './accessibility';
 import type { CameraService } from './camera/camera-service';
 import type { Clock } from './clock';
 import type { Repository } from './database/repository';
@@ -20,7 +21,7 @@ export interface Services extends StoreServices {
   headingSource: HeadingSource;
   camera: CameraService;
   feedbackPlayer: FeedbackPlayer;
-  isScreenReaderEnabled: () => Promise<boolean>;
+  accessibility: AccessibilityService;
   /** Applies `theme` to what the system draws, such as the keyboard and the navigation bar. */
   setSystemTheme: (theme: ThemePreference) => void;
 }

@@ -1,14 +1,14 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { BarkPanel } from '@/components/ui/BarkPanel';
 import { Card } from '@/components/ui/Card';
 import { RADIUS, SPACING } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
-import { usePalette } from '@/hooks/useAppearance';
+import { useAppearance, usePalette } from '@/hooks/useAppearance';
 
 import type { OldLetter } from './old-letters';
 
@@ -22,7 +22,7 @@ export function LetterCard({ letter }: LetterCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useAppearance();
   const { id, glyph, oldSpelling, modernSpelling } = letter;
   const [prefix, suffix] = oldSpelling.split(glyph);
   return (

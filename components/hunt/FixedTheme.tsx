@@ -10,7 +10,10 @@ interface FixedThemeProps {
 
 /** Overrides the theme for content over a camera image or a picture, which no theme changes. */
 export function FixedTheme({ themeName, children }: FixedThemeProps): ReactElement {
-  const { isMotionReduced } = useAppearance();
-  const appearance = useMemo(() => ({ themeName, isMotionReduced }), [themeName, isMotionReduced]);
+  const { isMotionReduced, fontScale } = useAppearance();
+  const appearance = useMemo(
+    () => ({ themeName, isMotionReduced, fontScale }),
+    [themeName, isMotionReduced, fontScale],
+  );
   return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
 }

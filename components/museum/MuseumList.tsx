@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MuseumState } from '@/hooks/museum/useMuseumState';
+import { useAppearance } from '@/hooks/useAppearance';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import type { MuseumEntry } from '@/lib/museum/entries';
@@ -31,7 +32,8 @@ const getItemType = (item: MuseumItem): string => item.type;
 export function MuseumList({ museum, onPressEntry }: MuseumListProps): ReactElement {
   const { entries, hiddenMatchCount, isSearching, filter, matches, scrollRequest } = museum;
   const insets = useSafeAreaInsets();
-  const { fontScale, ...windowSize } = useWindowDimensions();
+  const windowSize = useWindowDimensions();
+  const { fontScale } = useAppearance();
   const { isTablet, pageMargin } = useWindowClass();
   const [measuredSize, handleLayout] = useMeasuredSize();
   const { width, height } = measuredSize ?? windowSize;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Pictogram } from '@/components/ui/Pictogram';
 import { RADIUS, SPACING } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
-import { usePalette } from '@/hooks/useAppearance';
+import { useAppearance, usePalette } from '@/hooks/useAppearance';
 import { TILE_GAP_DP } from '@/lib/museum/grid-layout';
 
 interface MuseumNoticeProps {
@@ -30,7 +30,7 @@ export function MuseumNotice({
 }: MuseumNoticeProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useAppearance();
   return (
     <View style={styles.notice}>
       <View style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH_DP * fontScale }]}>

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
@@ -8,6 +8,9 @@ import { RADIUS, SPACING } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
 import { usePalette } from '@/hooks/useAppearance';
 import { useWindowClass } from '@/hooks/useWindowClass';
+
+// iOS maps the tab role to no trait, so VoiceOver would not identify the control.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** The five tabs: a bottom bar in portrait and a side rail in landscape. */
 export function TabBar({
@@ -41,7 +44,8 @@ export function TabBar({
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            testID="tab"
+            role={TAB_ROLE}
             aria-label={options?.title}
             aria-selected={isFocused}
             pressedScale={0.92}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { AppText, getMaxFontScale } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/dimensions';
-import { usePalette } from '@/hooks/useAppearance';
+import { useAppearance, usePalette } from '@/hooks/useAppearance';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { formatPercent, getAccuracy } from '@/lib/progress/statistics';
 import type { GameStats } from '@/lib/progress/types';
@@ -23,7 +23,7 @@ const MIN_PLOT_WIDTH_DP = 120;
 export function GameAccuracyRow({ stats }: GameAccuracyRowProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale('caption'));
+  const fontScale = Math.min(useAppearance().fontScale, getMaxFontScale('caption'));
   const [trackSize, handleLayout] = useMeasuredSize();
 
   const { gameType, correctCount, answerCount } = stats;

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { StatTile } from '@/components/ui/StatTile';
 import { SPACING } from '@/constants/dimensions';
+import { useAppearance } from '@/hooks/useAppearance';
 import { useCorpus, useProgress } from '@/hooks/useProgress';
 import { getProgressTotals } from '@/lib/profile/progress-totals';
 import { formatPercent, getOverallAccuracy } from '@/lib/progress/statistics';
@@ -13,7 +14,7 @@ const MIN_PAIR_WIDTH_DP = 150;
 /** Four totals in one row, or in two rows of two when their captions would not fit. */
 export function TotalTiles(): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useAppearance();
   const corpus = useCorpus();
   const words = useProgress((progress) => progress.words);
   const chapters = useProgress((progress) => progress.chapters);

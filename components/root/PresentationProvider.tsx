@@ -8,6 +8,7 @@ import { useColorScheme } from 'react-native';
 import { PALETTES, type ThemeName } from '@/constants/palette';
 import { AppearanceContext } from '@/hooks/useAppearance';
 import { useServices } from '@/hooks/useServices';
+import { useSystemFontScale } from '@/hooks/useSystemFontScale';
 import { useSystemMotionPreference } from '@/hooks/useSystemMotionPreference';
 import { createTranslator } from '@/i18n/create-translator';
 import type { Settings } from '@/lib/progress/types';
@@ -24,12 +25,16 @@ export function PresentationProvider({
 }: PresentationProviderProps): ReactElement {
   const { setSystemTheme } = useServices();
   const { isMotionReduced } = useSystemMotionPreference();
+  const fontScale = useSystemFontScale();
   const deviceTheme: ThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const deviceLanguage = useLocales()[0].languageCode === 'ru' ? 'ru' : 'en';
   const themeName = theme === 'system' ? deviceTheme : theme;
   const languageCode = language === 'system' ? deviceLanguage : language;
 
-  const appearance = useMemo(() => ({ themeName, isMotionReduced }), [themeName, isMotionReduced]);
+  const appearance = useMemo(
+    () => ({ themeName, isMotionReduced, fontScale }),
+    [themeName, isMotionReduced, fontScale],
+  );
   const translator = useMemo(() => createTranslator(languageCode), [languageCode]);
 
   useEffect(() => {

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -12,6 +13,14 @@ import { ErrorDetails } from './ErrorDetails';
 export function WriteFailureDialog(): ReactElement | null {
   const { t } = useTranslation();
   const failure = useStore(useProgressStore(), (state) => state.writeFailure);
+
+  // An overlay does not avoid a keyboard that was open before it mounted.
+  useEffect(() => {
+    if (failure) {
+      Keyboard.dismiss();
+    }
+  }, [failure]);
+
   if (!failure) {
     return null;
   }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MIN_TOUCH_TARGET_DP, SPACING } from '@/constants/dimensions';
-import { usePalette } from '@/hooks/useAppearance';
+import { useAppearance, usePalette } from '@/hooks/useAppearance';
 import { useWindowClass } from '@/hooks/useWindowClass';
 
 import { AppText } from './AppText';
@@ -24,7 +24,8 @@ const MIN_INLINE_WINDOW_WIDTH_DP = 300;
 export function ActionPanel({ pictogram, title, message, action }: ActionPanelProps): ReactElement {
   const palette = usePalette();
   const { isTablet } = useWindowClass();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const { fontScale } = useAppearance();
   const isInline = width / fontScale >= MIN_INLINE_WINDOW_WIDTH_DP;
   const button = action && (
     <Button

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/dimensions';
+import { useAppearance } from '@/hooks/useAppearance';
 
 interface ColumnPairProps {
   first: ReactNode;
@@ -15,7 +16,7 @@ export const STACKED_WIDTH_DP = 2 * MIN_COLUMN_WIDTH_DP;
 
 /** Two columns of equal width. They stack when the parent is too narrow for the text size. */
 export function ColumnPair({ first, second }: ColumnPairProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useAppearance();
   const columnStyle = [styles.column, { flexBasis: MIN_COLUMN_WIDTH_DP * fontScale }];
   return (
     <View style={styles.row}>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TEXT_STYLES, type TextVariant } from '@/constants/typography';
+import { useAppearance } from '@/hooks/useAppearance';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { estimateSerifWidthEm } from '@/lib/text/text-width';
 
@@ -24,7 +25,7 @@ export function FittedWord({
   ...textProps
 }: FittedWordProps): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useAppearance();
   const fontSize = Math.min(
     maxFontSize * Math.min(fontScale, maxFontSizeMultiplier ?? getMaxFontScale(variant)),
     size ? Math.floor(size.width / estimateSerifWidthEm(text)) : Infinity,

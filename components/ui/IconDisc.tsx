@@ -1,8 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
-import { usePalette } from '@/hooks/useAppearance';
+import { useAppearance, usePalette } from '@/hooks/useAppearance';
 
 import { Disc } from './Disc';
 
@@ -24,7 +23,7 @@ export interface IconDiscProps {
 /** A decorative icon that leads a row. It is omitted when large text needs the row's width. */
 export function IconDisc({ icon: Icon, tone }: IconDiscProps): ReactElement | null {
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useAppearance();
   if (fontScale > MAX_FONT_SCALE) {
     return null;
   }

@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

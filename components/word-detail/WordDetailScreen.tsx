@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { openGame } from '@/components/navigation/routes';
 import { Button } from '@/components/ui/Button';
+import { useAppearance } from '@/hooks/useAppearance';
 import { useCorpus } from '@/hooks/useProgress';
 import { useWindowClass } from '@/hooks/useWindowClass';
 
@@ -22,7 +22,7 @@ const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 export function WordDetailScreen({ wordId }: WordDetailScreenProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet, isLandscape } = useWindowClass();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useAppearance();
   const word = useCorpus().getWord(wordId);
   const [isEditingNote, setIsEditingNote] = useState(false);
   const Layout = isLandscape ? LandscapeLayout : PortraitLayout;

@@ -19,6 +19,7 @@ export function InlineHeadword({ word }: InlineHeadwordProps): ReactElement {
       {language === 'en' && (
         <AppText
           variant="caption"
+          isNested
           color="textMuted"
         >{`  ${transliterateWord(word.headword)}`}</AppText>
       )}

@@ -28,22 +28,15 @@ const SENSOR_STATES: Record<string, FakeHeadingOptions> = {
 };
 
 /**
- * Creates the browser preview's camera and heading source. The `camera`, `sensors` and
- * `screenReader` query parameters of the page URL select their states.
+ * Creates the browser preview's camera and heading source. The `camera` and `sensors` query
+ * parameters of the page URL select their states.
  */
-export function createHuntStandIns(): Pick<
-  Services,
-  'camera' | 'headingSource' | 'isScreenReaderEnabled'
-> {
+export function createHuntStandIns(): Pick<Services, 'camera' | 'headingSource'> {
   const query = new URLSearchParams(window.location.search);
   const headingSource = createFakeHeadingSource(SENSOR_STATES[query.get('sensors') ?? 'available']);
   const camera = createSimulatedCamera(
     createElement(SimulatedRoom, { headingSource }),
     CAMERA_STATES[query.get('camera') ?? 'prompt'],
   );
-  return {
-    camera,
-    headingSource,
-    isScreenReaderEnabled: () => Promise.resolve(query.get('screenReader') === 'on'),
-  };
+  return { camera, headingSource };
 }

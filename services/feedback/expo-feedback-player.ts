@@ -28,6 +28,8 @@ export function createExpoFeedbackPlayer(): FeedbackPlayer {
 
   return {
     async playSound(event) {
+      // On Android, seeking an ended player would restart it without the silent-mode check.
+      players[event].pause();
       // iOS plays only every other time unless the seek has completed.
       await players[event].seekTo(0);
       players[event].play();

@@ -24,7 +24,7 @@ export async function pressButton(name: string | RegExp) {
 }
 
 export async function openTab(name: string) {
-  await pressElement(screen.getByRole('tab', { name }));
+  await pressElement(screen.getAllByTestId('tab').find((tab) => getTextContent(tab) === name));
 }
 
 export async function typeText(label: string | RegExp, text: string) {

@@ -5,6 +5,7 @@ import { Dimensions } from 'react-native';
 
 import { AppProviders } from '@/components/root/AppProviders';
 import { createFakeHeadingSource } from '@/dev/hunt/fake-heading-source';
+import { deviceAccessibility } from '@/services/accessibility';
 import type { Services } from '@/services/services';
 import { createFakeCamera } from '@/test/fakes/fake-camera';
 
@@ -20,7 +21,7 @@ export async function createTestServices(options?: Parameters<typeof createStore
     headingSource: createFakeHeadingSource(),
     camera: createFakeCamera(),
     feedbackPlayer: { playSound: jest.fn(), playHaptic: jest.fn() },
-    isScreenReaderEnabled: async () => false,
+    accessibility: deviceAccessibility,
     setSystemTheme: jest.fn(),
   };
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { FocusedHeading } from '@/components/ui/FocusedHeading';
 import { SPACING } from '@/constants/dimensions';
 import type { Board } from '@/lib/games/types';
 
@@ -22,9 +23,7 @@ export function BoardCompletePanel({ board, onContinue }: BoardCompletePanelProp
     <FeedbackPanel color="surface">
       <View style={styles.row}>
         <View style={styles.texts}>
-          <AppText role="heading" variant="heading" color="primary" maxFontSizeMultiplier={1.3}>
-            {t('games.boardComplete')}
-          </AppText>
+          <FocusedHeading color="primary">{t('games.boardComplete')}</FocusedHeading>
           <AppText variant="caption" color="textMuted">
             {t('games.boardScore', { correct, total: board.words.length })}
           </AppText>

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Disc } from '@/components/ui/Disc';
+import { FocusedHeading } from '@/components/ui/FocusedHeading';
 import { Pictogram } from '@/components/ui/Pictogram';
 import { InlineHeadword } from '@/components/word/InlineHeadword';
 import { SPACING } from '@/constants/dimensions';
@@ -47,6 +48,7 @@ export function RoundFeedbackPanel({
   const palette = usePalette();
   const { word, isCorrect } = outcome;
   const era = useCorpus().getEra(word.eraId);
+  const verdict = isCorrect ? 'correct' : 'wrong';
   const color = isCorrect ? 'primary' : 'error';
   return (
     <FeedbackPanel color={isCorrect ? 'primaryContainer' : 'errorContainer'}>
@@ -56,9 +58,15 @@ export function RoundFeedbackPanel({
             <Pictogram name={word.icon} size={34} color={palette[color]} />
           </Disc>
           <View style={styles.verdict}>
-            <AppText role="heading" variant="heading" color={color} maxFontSizeMultiplier={1.3}>
-              {t(isCorrect ? 'games.verdict.correct' : 'games.verdict.wrong')}
-            </AppText>
+            <FocusedHeading
+              color={color}
+              aria-label={t(`games.announcement.${verdict}`, {
+                headword: word.headword,
+                meaning: word.meaning[language],
+              })}
+            >
+              {t(`games.verdict.${verdict}`)}
+            </FocusedHeading>
             <AppText variant="caption" color="textMuted">
               {gameType === 'timeline'
                 ? t('games.outcome.era', { era: era.title[language] })
@@ -75,7 +83,7 @@ export function RoundFeedbackPanel({
         </View>
         <AppText variant="subheading">
           <InlineHeadword word={word} />
-          <AppText variant="bodyBold">{` — ${word.meaning[language]}`}</AppText>
+          <AppText variant="bodyBold" isNested>{` — ${word.meaning[language]}`}</AppText>
         </AppText>
         <AppText variant="reading" style={styles.history}>
           {getFirstSentence(word.context[language])}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { AppText, type AppTextProps } from '@/components/ui/AppText';
+import { useAppearance } from '@/hooks/useAppearance';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { Word } from '@/lib/corpus/types';
 import type { Size } from '@/lib/geometry';
@@ -21,7 +21,7 @@ export function FittedMeaning({
   maxFontSize,
   ...textProps
 }: FittedMeaningProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useAppearance();
   const meaning = word.meaning[useLanguage()];
   const fontSize = fitMeaningFontSize(meaning, box, maxFontSize * fontScale);
   return (

@@ -23,6 +23,7 @@ export function LinkedText({ segments, onWordPress }: LinkedTextProps): ReactNod
     const word = corpus.getWord(wordId);
     return (
       <AppText
+        isNested
         key={index}
         role="link"
         variant="reading"

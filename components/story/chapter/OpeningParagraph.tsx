@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { useAppearance } from '@/hooks/useAppearance';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { splitInitial } from '@/lib/story/chapter-text';
@@ -14,7 +15,7 @@ import { LinkedText, type LinkedTextProps } from './LinkedText';
  * height, so the capital has its own box and an inline spacer reserves its width.
  */
 export function OpeningParagraph({ segments, onWordPress }: LinkedTextProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useAppearance();
   const { capitalStyle, paragraphStyle } = getDropCapitalLayout(useLanguage(), fontScale);
   const [capitalSize, handleCapitalLayout] = useMeasuredSize();
   const { initial, remainingSegments } = splitInitial(segments);

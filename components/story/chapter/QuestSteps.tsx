@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { GAME_ICONS } from '@/components/game-launcher/game-icons';
 import { openGame } from '@/components/navigation/routes';
@@ -13,7 +13,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/dimensions';
 import type { ColorToken } from '@/constants/palette';
 import { useQuestSteps } from '@/hooks/story/useQuestSteps';
-import { usePalette } from '@/hooks/useAppearance';
+import { useAppearance, usePalette } from '@/hooks/useAppearance';
 import type { Chapter } from '@/lib/corpus/types';
 import type { QuestStep, StepStatus } from '@/lib/story/story-progress';
 
@@ -33,7 +33,7 @@ const STEP_COLORS: Record<StepStatus, Record<'disc' | 'icon' | 'text', ColorToke
 function QuestButton({ quest, status }: QuestStep): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useAppearance();
   const colors = STEP_COLORS[status];
   const Icon = status === 'done' ? Check : GAME_ICONS[quest.gameType];
   const game = t(`games.names.${quest.gameType}`);

@@ -8,7 +8,7 @@ import { Pictogram } from '@/components/ui/Pictogram';
 import { Section } from '@/components/ui/Section';
 import { Headword } from '@/components/word/Headword';
 import { SPACING } from '@/constants/dimensions';
-import { usePalette } from '@/hooks/useAppearance';
+import { useAppearance, usePalette } from '@/hooks/useAppearance';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import type { Word } from '@/lib/corpus/types';
@@ -50,7 +50,8 @@ function WordCard({ word, isRow, onPress }: WordCardProps): ReactElement {
 /** Introduces `words` with a picture and a meaning each, in one or two columns. */
 export function WordCards({ words, onWordPress }: WordCardsProps): ReactElement {
   const { t } = useTranslation();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth } = useWindowDimensions();
+  const { fontScale } = useAppearance();
   const [size, handleLayout] = useMeasuredSize();
   const width = size?.width ?? windowWidth;
   const columnCount = width >= 2 * MIN_COLUMN_WIDTH_DP * fontScale ? 2 : 1;

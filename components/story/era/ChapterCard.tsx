@@ -15,7 +15,7 @@ import { createStyleHook } from '@/hooks/create-style-hook';
 import { useIsReadable } from '@/hooks/story/useIsReadable';
 import { useQuestSteps } from '@/hooks/story/useQuestSteps';
 import { useWordCountText } from '@/hooks/story/useWordCountText';
-import { usePalette } from '@/hooks/useAppearance';
+import { useAppearance, usePalette } from '@/hooks/useAppearance';
 import { useChapterStatus } from '@/hooks/useChapterStatus';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useCorpus } from '@/hooks/useProgress';
@@ -37,7 +37,8 @@ export function ChapterCard({ chapter }: ChapterCardProps): ReactElement {
   const palette = usePalette();
   const language = useLanguage();
   const { isTablet } = useWindowClass();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const { fontScale } = useAppearance();
   const hasEmblem = width / fontScale >= MIN_EMBLEM_WINDOW_WIDTH_DP;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const status = useChapterStatus(chapter.id);

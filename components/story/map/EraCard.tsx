@@ -11,6 +11,7 @@ import { SPACING } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
 import { useEraLabel } from '@/hooks/story/useEraLabel';
 import { useIsReadable } from '@/hooks/story/useIsReadable';
+import { useAppearance } from '@/hooks/useAppearance';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import { formatEraYears } from '@/lib/corpus/era-years';
@@ -30,7 +31,8 @@ export function EraCard({ step }: EraCardProps): ReactElement {
   const styles = useStyles();
   const language = useLanguage();
   const { isTablet } = useWindowClass();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const { fontScale } = useAppearance();
   const label = useEraLabel(step);
   const isReadable = useIsReadable(status);
   const [isSheetOpen, setIsSheetOpen] = useState(false);

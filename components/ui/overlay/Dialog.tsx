@@ -3,10 +3,10 @@ import { type LayoutChangeEvent, ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
+import { FocusedHeading } from '@/components/ui/FocusedHeading';
 import { Entrance } from '@/components/ui/motion/Entrance';
 import { RADIUS, SPACING } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Overlay } from './Overlay';
 
@@ -23,7 +23,6 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps): Re
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
   const previousHeightRef = useRef(0);
-  useAnnouncement(title);
 
   // The keyboard shrinks the dialog. Its field and buttons come last and must stay visible.
   function scrollToEndOnShrink({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -43,9 +42,7 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps): Re
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
           >
-            <AppText role="heading" variant="heading">
-              {title}
-            </AppText>
+            <FocusedHeading key={title}>{title}</FocusedHeading>
             {message !== undefined && <AppText color="textMuted">{message}</AppText>}
             {children}
           </ScrollView>

@@ -27,11 +27,19 @@ export function Overlay({ onDismiss, children }: OverlayProps): null {
       id,
       <KeyboardAvoidingView
         behavior="padding"
+        // Fabric would flatten this view and drop its escape handler.
+        collapsable={false}
         onAccessibilityEscape={onDismiss}
         style={styles.fill}
       >
         <Entrance effect="fade" style={styles.scrim}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.fill} />
+          <Pressable
+            accessible={false}
+            aria-hidden
+            tabIndex={-1}
+            onPress={onDismiss}
+            style={styles.fill}
+          />
         </Entrance>
         {children}
       </KeyboardAvoidingView>,

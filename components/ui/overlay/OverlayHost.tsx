@@ -1,6 +1,8 @@
 import { createContext, type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TouchBlocker } from '@/components/ui/TouchBlocker';
+
 /** Sets the content of the layer `id`. `null` removes the layer. */
 type SetLayer = (id: string, content: ReactElement | null) => void;
 
@@ -43,6 +45,7 @@ export function OverlayHost({ children }: OverlayHostProps): ReactElement {
           {content}
         </View>
       ))}
+      <TouchBlocker key={[...layers.keys()].join()} />
     </OverlayContext>
   );
 }

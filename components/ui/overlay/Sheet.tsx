@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/ui/AppText';
+import { FocusedHeading } from '@/components/ui/FocusedHeading';
 import { IconButton } from '@/components/ui/IconButton';
 import { Entrance } from '@/components/ui/motion/Entrance';
 import { MAX_READING_WIDTH_DP, RADIUS, SPACING } from '@/constants/dimensions';
@@ -28,14 +28,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
     <Overlay onDismiss={onClose}>
       <SheetFrame>
         <View style={styles.header}>
-          <AppText
-            role="heading"
-            variant="heading"
-            maxFontSizeMultiplier={1.3}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
+          <FocusedHeading style={styles.title}>{title}</FocusedHeading>
           <IconButton icon={X} label={t('common.close')} color="textMuted" onPress={onClose} />
         </View>
         <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">

@@ -7,6 +7,7 @@ import { CheckboxMark } from '@/components/word-sets/CheckboxMark';
 import { WordRow } from '@/components/word/WordRow';
 import { RADIUS, SPACING } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
+import { useAppearance } from '@/hooks/useAppearance';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useCommitChange } from '@/hooks/useProgress';
 import type { Word } from '@/lib/corpus/types';
@@ -56,7 +57,8 @@ const PickerRow = memo(function PickerRow({
 /** A virtualised checklist. It scrolls to the top whenever the identity of `words` changes. */
 export function PickerList({ words, wordSet }: PickerListProps): ReactElement {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const { fontScale } = useAppearance();
   const listRef = useRef<FlashListRef<Word>>(null);
   const columnCount = getColumnCount(width, MIN_COLUMN_WIDTH_DP * fontScale, MAX_COLUMN_COUNT);
 

@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { toRadians } from '@/lib/hunt/angles';
 import { getFocalLength } from '@/lib/hunt/projection';
 import { advanceTime, pressButton } from '@/test/support/interactions';
+import { getLastAnnouncement } from '@/test/support/screen-reader';
 import { corpus } from '@/test/support/shipped-corpus';
 
 import { queryCollectButton, startHunt } from './hunt-driver';
@@ -110,9 +111,7 @@ describe('with a screen reader', () => {
     turnCamera({ headingDeg, elevationDeg: elevationDeg - 12 });
     await advanceTime(600);
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'Nearest card: 10° up',
-    );
+    expect(getLastAnnouncement()).toEqual('Nearest card: 10° up');
   });
 
   test('a turn button stops on a card within one revolution', async () => {

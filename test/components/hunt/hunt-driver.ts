@@ -8,6 +8,7 @@ import type { Direction } from '@/lib/hunt/camera-pose';
 import { selectHuntWordIds } from '@/lib/hunt/hunt-request';
 import { placeCards } from '@/lib/hunt/placement';
 import { createSeededRandom } from '@/lib/random';
+import { deviceAccessibility } from '@/services/accessibility';
 import { createFakeCamera } from '@/test/fakes/fake-camera';
 import { advanceTime, pressButton, waitUntilSettled } from '@/test/support/interactions';
 import { createTestServices, renderApp } from '@/test/support/render-app';
@@ -42,7 +43,7 @@ export async function openHuntTab({ camera, heading, hasScreenReader = false }: 
     ...(await createTestServices({ seed: SEED })),
     camera: createFakeCamera(camera),
     headingSource: createFakeHeadingSource(heading),
-    isScreenReaderEnabled: async () => hasScreenReader,
+    accessibility: { ...deviceAccessibility, isScreenReaderEnabled: async () => hasScreenReader },
   };
   const setAppState = stubAppState();
   const app = await renderApp(services, { url: '/hunt' });

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
 import { startSpellingRound } from '@/test/components/games/shared/letters/start-spelling-round';
 import { getHubGameUrl } from '@/test/support/game-url';
@@ -8,6 +7,7 @@ import { playAnagramBoard } from '@/test/support/players/anagram-player';
 import { playBoards } from '@/test/support/players/play-boards';
 import { pressLetters } from '@/test/support/players/spelling-board';
 import { createTestServices, renderApp } from '@/test/support/render-app';
+import { getLastAnnouncement } from '@/test/support/screen-reader';
 
 function getSlotText() {
   return screen
@@ -51,9 +51,7 @@ describe('one round', () => {
   test('a move is announced', async () => {
     await pressLetters('ве');
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'Е in position 2 of 5',
-    );
+    expect(getLastAnnouncement()).toEqual('Е in position 2 of 5');
   });
 
   test('a misspelled word is a wrong answer', async () => {

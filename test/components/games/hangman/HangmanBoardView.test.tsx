@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
 import { startSpellingRound } from '@/test/components/games/shared/letters/start-spelling-round';
 import { getHubGameUrl } from '@/test/support/game-url';
@@ -8,6 +7,7 @@ import { playHangmanBoard } from '@/test/support/players/hangman-player';
 import { playBoards } from '@/test/support/players/play-boards';
 import { pressLetters } from '@/test/support/players/spelling-board';
 import { createTestServices, renderApp } from '@/test/support/render-app';
+import { getLastAnnouncement } from '@/test/support/screen-reader';
 
 test('guessing и shows и and no other letter, not even й', async () => {
   await startSpellingRound('hangman', 'вещий');
@@ -51,7 +51,7 @@ test.each([
 
   await pressLetters(letter);
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expected);
+  expect(getLastAnnouncement()).toEqual(expected);
 });
 
 test('a key plays the selection haptic', async () => {

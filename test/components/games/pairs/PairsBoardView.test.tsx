@@ -1,5 +1,4 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
 import { MISMATCH_DURATION_MS } from '@/components/games/pairs/PairsBoardView';
 import { planSession } from '@/lib/games/session-plan';
@@ -13,6 +12,7 @@ import {
   playPairsBoard,
 } from '@/test/support/players/pairs-player';
 import { createTestServices, renderApp } from '@/test/support/render-app';
+import { getLastAnnouncement } from '@/test/support/screen-reader';
 import { createSelectionContext } from '@/test/support/selection-context';
 
 const SEED = 1;
@@ -45,7 +45,7 @@ test('a face-down card exposes no text to the screen reader', async () => {
 test('a flipped card is announced', async () => {
   await startPairs([firstPair.headwordIndex]);
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+  expect(getLastAnnouncement()).toEqual(
     `Card ${firstPair.headwordIndex + 1}: ${firstPair.word.headword}`,
   );
 });

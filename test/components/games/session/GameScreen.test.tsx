@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AccessibilityInfo, Dimensions } from 'react-native';
+import { Dimensions } from 'react-native';
 
 import { updateSettings } from '@/lib/progress/profile-rules';
 import { readTables } from '@/test/support/database-snapshot';
@@ -8,6 +8,7 @@ import { getHubGameUrl } from '@/test/support/game-url';
 import { advanceTime, pressButton, waitUntilSettled } from '@/test/support/interactions';
 import { getQuizOption, getQuizWord, playQuizBoard } from '@/test/support/players/quiz-player';
 import { createTestServices, renderApp } from '@/test/support/render-app';
+import { getLastAnnouncement } from '@/test/support/screen-reader';
 import { openTestStore } from '@/test/support/test-store';
 
 async function startQuiz(settings = {}) {
@@ -37,9 +38,7 @@ describe('feedback', () => {
 
     await playQuizBoard(true);
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      `Correct. ${headword}: ${meaning.en}`,
-    );
+    expect(getLastAnnouncement()).toEqual(`Correct. ${headword}: ${meaning.en}`);
   });
 
   test('a newly collected word plays its sound', async () => {
