@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/constants/dimensions';
+import { useAppearance } from '@/hooks/useAppearance';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 
 interface GridProps {
@@ -31,9 +32,9 @@ export function getColumnCount(width: number, columnWidth: number, maxColumnCoun
 /** A wrapping grid with as many equal columns as fit its measured width. */
 export function Grid({ minColumnWidth, maxColumnCount, children }: GridProps): ReactElement {
   const window = useWindowDimensions();
+  const { fontScale } = useAppearance();
   const [size, handleLayout] = useMeasuredSize();
-  const columnPitch =
-    minColumnWidth * Math.max(1, window.fontScale / TOLERATED_FONT_SCALE) + GAP_DP;
+  const columnPitch = minColumnWidth * Math.max(1, fontScale / TOLERATED_FONT_SCALE) + GAP_DP;
   return (
     <View style={styles.grid} onLayout={handleLayout}>
       {children(getColumnCount((size ?? window).width, columnPitch, maxColumnCount))}
