@@ -1,7 +1,7 @@
-import { Stack } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { EdgeOnlyBackGesture } from '@/components/navigation/EdgeOnlyBackGesture';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import type { Size } from '@/lib/geometry';
 
@@ -10,15 +10,12 @@ interface DragAreaProps {
   children: (size: Size) => ReactNode;
 }
 
-/** Since iOS 26, a rightward swipe that starts anywhere on the screen goes back by default. */
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
-
 /** Fills the free space and passes its size to a board that positions and hit-tests its items. */
 export function DragArea({ style, children }: DragAreaProps): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
   return (
     <View testID="drag-area" style={[styles.area, style]} onLayout={handleLayout}>
-      <Stack.Screen options={SCREEN_OPTIONS} />
+      <EdgeOnlyBackGesture />
       {size && children(size)}
     </View>
   );
