@@ -24,7 +24,7 @@ export function CitationPanel({ example }: CitationPanelProps): ReactElement {
       <AppText variant="reading" accessibilityLanguage="ru">
         {splitCitation(example).map(({ text, isWordForm }, index) =>
           isWordForm ? (
-            <AppText key={index} variant="reading" color="error" style={styles.wordForm}>
+            <AppText key={index} variant="reading" color="error" isNested style={styles.wordForm}>
               {text}
             </AppText>
           ) : (

@@ -52,7 +52,10 @@ export function LearningCard({ wordId }: LearningCardProps): ReactElement {
           <AppText variant="bodyBold">{titles[sessionCount]}</AppText>
           <AppText variant="caption" color="textMuted">
             {stored?.attempts
-              ? t('word.learning.answers', { correct: stored.correct, count: stored.attempts })
+              ? t('word.learning.answers', {
+                  correctCount: stored.correct,
+                  answerCount: stored.attempts,
+                })
               : t('word.learning.noAnswers')}
           </AppText>
         </View>

@@ -7,10 +7,9 @@ import { useAppearance } from '@/hooks/useAppearance';
 import { useCorpus } from '@/hooks/useProgress';
 import { useWindowClass } from '@/hooks/useWindowClass';
 
-import { LandscapeLayout } from './LandscapeLayout';
 import { NoteEditor } from './NoteEditor';
-import { PortraitLayout } from './PortraitLayout';
 import { WordEntry } from './WordEntry';
+import { WordLayout } from './WordLayout';
 
 interface WordDetailScreenProps {
   wordId: string;
@@ -25,19 +24,20 @@ export function WordDetailScreen({ wordId }: WordDetailScreenProps): ReactElemen
   const { fontScale } = useAppearance();
   const word = useCorpus().getWord(wordId);
   const [isEditingNote, setIsEditingNote] = useState(false);
-  const Layout = isLandscape ? LandscapeLayout : PortraitLayout;
   const startPractice = (): void => openGame({ origin: 'practice', wordId });
 
   return (
     <>
-      <Layout word={word} footer={<Button label={t('word.practise')} onPress={startPractice} />}>
+      <WordLayout
+        word={word}
+        footer={<Button label={t('word.practise')} onPress={startPractice} />}
+      >
         <WordEntry
           word={word}
           hasTwoColumns={isTablet && !isLandscape && fontScale <= MAX_TWO_COLUMN_FONT_SCALE}
           onEditNote={() => setIsEditingNote(true)}
         />
-      </Layout>
-      {/* Outside `Layout`, which remounts on rotation and would discard the draft. */}
+      </WordLayout>
       {isEditingNote && <NoteEditor wordId={wordId} onClose={() => setIsEditingNote(false)} />}
     </>
   );

@@ -15,7 +15,7 @@ import { useCorpus } from '@/hooks/useProgress';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import type { Word } from '@/lib/corpus/types';
 
-interface WordHeroProps {
+export interface WordHeroProps {
   word: Word;
   archHeight: number;
 }

@@ -1,44 +1,56 @@
 import Heart from 'lucide-react-native/icons/heart';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BackButton } from '@/components/ui/BackButton';
+import { FittedWord } from '@/components/ui/FittedWord';
 import { IconButton } from '@/components/ui/IconButton';
+import { Entrance } from '@/components/ui/motion/Entrance';
 import { SPACING } from '@/constants/dimensions';
+import { usePalette } from '@/hooks/useAppearance';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useCommitChange, useProgress } from '@/hooks/useProgress';
 import { useWindowClass } from '@/hooks/useWindowClass';
+import type { Word } from '@/lib/corpus/types';
 import { toggleFavourite } from '@/lib/progress/word-rules';
+import { addStressMark } from '@/lib/text/stress';
 
 interface WordToolbarProps {
-  wordId: string;
-  style?: StyleProp<ViewStyle>;
-  /** Shown between the two buttons. */
-  children?: ReactNode;
+  word: Word;
+  /** Adds the headword between the buttons, and an opaque background. */
+  hasHeadword?: boolean;
 }
 
-/** The back button and the favourite toggle. */
-export function WordToolbar({ wordId, style, children }: WordToolbarProps): ReactElement {
+/** The back button and the favourite toggle, positioned over the top of the parent. */
+export function WordToolbar({ word, hasHeadword = false }: WordToolbarProps): ReactElement {
   const { t } = useTranslation();
   const { pageMargin } = useWindowClass();
+  const tintStyle = { backgroundColor: usePalette().eras[word.eraId].container };
   const commitChange = useCommitChange();
   const playFeedback = useFeedback();
-  const isFavourite = useProgress((progress) => progress.words[wordId]?.favourite ?? false);
+  const isFavourite = useProgress((progress) => progress.words[word.id]?.favourite ?? false);
 
   function handleFavouritePress(): void {
     playFeedback('selection');
-    void commitChange((progress, now) => toggleFavourite(progress, wordId, now));
+    void commitChange((progress, now) => toggleFavourite(progress, word.id, now));
   }
 
   return (
-    <View
-      pointerEvents="box-none"
-      style={[styles.toolbar, { paddingHorizontal: pageMargin }, style]}
-    >
+    <View pointerEvents="box-none" style={[styles.toolbar, { paddingHorizontal: pageMargin }]}>
+      {hasHeadword && <Entrance effect="fade" style={[StyleSheet.absoluteFill, tintStyle]} />}
       <BackButton hasSurface />
       <View pointerEvents="none" style={styles.title}>
-        {children}
+        {hasHeadword && (
+          <Entrance aria-hidden>
+            <FittedWord
+              text={addStressMark(word.headword, word.stressIndex)}
+              variant="heading"
+              maxFontSizeMultiplier={1.3}
+              isCentered
+            />
+          </Entrance>
+        )}
       </View>
       <IconButton
         icon={Heart}
@@ -54,6 +66,11 @@ export function WordToolbar({ wordId, style, children }: WordToolbarProps): Reac
 
 const styles = StyleSheet.create({
   toolbar: {
+    position: 'absolute',
+    zIndex: 1,
+    top: 0,
+    left: 0,
+    right: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

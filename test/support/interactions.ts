@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/motion';
 
@@ -29,6 +30,12 @@ export async function openTab(name: string) {
 
 export async function typeText(label: string | RegExp, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
+  await waitUntilSettled();
+}
+
+export async function rotateWindow() {
+  const window = Dimensions.get('window');
+  act(() => Dimensions.set({ window: { ...window, width: window.height, height: window.width } }));
   await waitUntilSettled();
 }
 

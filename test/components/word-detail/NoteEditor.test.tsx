@@ -1,8 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AppState, BackHandler, Dimensions } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 
-import { advanceTime, pressButton, typeText, waitUntilSettled } from '@/test/support/interactions';
+import {
+  advanceTime,
+  pressButton,
+  rotateWindow,
+  typeText,
+  waitUntilSettled,
+} from '@/test/support/interactions';
 import { readNoteAfterRestart, renderWordWithNote, typeNote } from '@/test/support/word-note';
 
 const OVERLONG_TEXT = 'я'.repeat(503);
@@ -101,8 +107,7 @@ describe('text over the limit', () => {
     await renderWordWithNote();
     await typeNote(OVERLONG_TEXT);
 
-    act(() => Dimensions.set({ window: { width: 844, height: 390, scale: 2, fontScale: 1 } }));
-    await waitUntilSettled();
+    await rotateWindow();
 
     expect(screen.getByLabelText('Note text')).toHaveDisplayValue(OVERLONG_TEXT);
   });

@@ -70,7 +70,7 @@ test('a verse citation breaks at each line separator', async () => {
 test('the answer counts are shown', async () => {
   await renderWord(word, { correct: 2, attempts: 5 });
 
-  expect(screen.getByText('2 of 5 answers correct')).toBeOnTheScreen();
+  expect(screen.getByText('Correct answers: 2 of 5')).toBeOnTheScreen();
 });
 
 test('progress toward learned counts sessions, not answers', async () => {

@@ -52,14 +52,11 @@ export const MUSEUM_SCENES: Scene[] = [
       await app.capture('word', app.getButton('word.removeFavourite'));
       await app.capture('word-facts', app.getText('word.difficulty'));
       await app.capture('word-note', app.getButton('word.note.edit'));
-      await app.capture(
-        'note-deletion-dialog',
-        app.getText('word.note.deletion.title'),
-        app.getButton('word.note.delete'),
-      );
+      await app.tapButton('word.note.delete');
+      await app.capture('note-deletion-dialog', app.getText('word.note.deletion.title'));
       await app.tapButton('common.cancel');
-      const wordSetsRow = app.getButtonWithText(app.t('sets.membership.add'));
-      await app.capture('word-sets-sheet', app.page.getByRole('checkbox'), wordSetsRow);
+      await app.tapRow('sets.membership.add');
+      await app.capture('word-sets-sheet', app.page.getByRole('checkbox'));
     },
   },
   {
@@ -68,8 +65,8 @@ export const MUSEUM_SCENES: Scene[] = [
       await app.openApp(`/word/${longestWord.id}`);
       await app.capture('word-longest', app.getButton('word.addFavourite'));
       await app.capture('word-without-progress', app.getButton('word.note.add'));
-      const wordSetsRow = app.getButtonWithText(app.t('sets.membership.add'));
-      await app.capture('word-sets-sheet-empty', app.getButton('sets.create'), wordSetsRow);
+      await app.tapRow('sets.membership.add');
+      await app.capture('word-sets-sheet-empty', app.getButton('sets.create'));
       await app.tapButton('common.close');
       await app.tapButton('word.note.add');
       await app.capture('note-editor', app.getButton('word.note.done'));
