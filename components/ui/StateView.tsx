@@ -20,7 +20,7 @@ interface StateViewProps {
   children?: ReactNode;
 }
 
-/** The layout of every empty, denied and error state. */
+/** The layout of every empty, denied and error state. It is a row on a phone in landscape. */
 export function StateView({
   pictogram,
   errorIcon: ErrorIcon,
@@ -29,10 +29,11 @@ export function StateView({
   children,
 }: StateViewProps): ReactElement {
   const palette = usePalette();
-  const size = useWindowClass().isCompactHeight ? 96 : 156;
+  const { isCompactHeight, isLandscape } = useWindowClass();
+  const size = isCompactHeight ? 96 : 156;
   return (
-    <View style={styles.container}>
-      <View style={styles.artwork}>
+    <View style={[styles.container, isCompactHeight && isLandscape && styles.row]}>
+      <View>
         <Disc size={size} color={palette.panel} ringColor={palette.panelBorder}>
           <Pictogram name={pictogram} size={size * 0.6} color={palette.rewardText} />
         </Disc>
@@ -42,13 +43,15 @@ export function StateView({
           </Disc>
         )}
       </View>
-      <AppText role="heading" variant="heading" isCentered>
-        {title}
-      </AppText>
-      <AppText color="textMuted" isCentered>
-        {message}
-      </AppText>
-      {children && <View style={styles.actions}>{children}</View>}
+      <View style={styles.body}>
+        <AppText role="heading" variant="heading" isCentered>
+          {title}
+        </AppText>
+        <AppText color="textMuted" isCentered>
+          {message}
+        </AppText>
+        {children && <View style={styles.actions}>{children}</View>}
+      </View>
     </View>
   );
 }
@@ -57,13 +60,13 @@ const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: 420,
-    alignSelf: 'center',
+    alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
+    rowGap: SPACING.lg,
     paddingVertical: SPACING.lg,
   },
-  artwork: { alignSelf: 'center', marginBottom: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', columnGap: SPACING.xxl },
+  body: { width: '100%', maxWidth: 420, gap: SPACING.sm },
   errorBadge: { position: 'absolute', right: SPACING.xs, bottom: SPACING.xs },
   actions: { gap: SPACING.sm, marginTop: SPACING.sm },
 });
