@@ -8,6 +8,7 @@ import type { MuseumEntry } from '@/lib/museum/entries';
 import { MuseumNotice } from './MuseumNotice';
 
 interface CollectionNoticeProps {
+  /** Must not be empty. */
   entries: readonly MuseumEntry[];
 }
 
@@ -27,7 +28,7 @@ export function CollectionNotice({ entries }: CollectionNoticeProps): ReactEleme
       />
     );
   }
-  if (entries.length > 0 && entries.every(({ status }) => status === 'hidden')) {
+  if (entries.every(({ status }) => status === 'hidden')) {
     return (
       <MuseumNotice
         pictogram="greek-temple"

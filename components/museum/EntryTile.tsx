@@ -9,9 +9,9 @@ import { Headword } from '@/components/word/Headword';
 import { RADIUS, SPACING } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
 import { useEntryLabel } from '@/hooks/museum/useEntryLabel';
-import { usePalette } from '@/hooks/useAppearance';
+import { useAppearance, usePalette } from '@/hooks/useAppearance';
 import { getFirstLetter, type MuseumEntry } from '@/lib/museum/entries';
-import { MAX_TILE_FONT_SCALE } from '@/lib/museum/grid-layout';
+import { MAX_TILE_FONT_SCALE, needsHyphenation } from '@/lib/museum/grid-layout';
 
 import { EntryMark } from './EntryMark';
 
@@ -32,10 +32,13 @@ export const EntryTile = memo(function EntryTile({
 }: EntryTileProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
+  const { fontScale } = useAppearance();
   const label = useEntryLabel(entry);
   const { word, status, isFavourite } = entry;
   const { foreground, container } = palette.eras[word.eraId];
   const isCollected = status === 'collected' || status === 'learned';
+  const innerWidth = width - 2 * FRAME_WIDTH_DP;
+  const isHyphenated = needsHyphenation(word.headword, innerWidth, fontScale);
   const artworkHeight = Math.min(Math.round(width * 0.8), MAX_ARTWORK_HEIGHT_DP);
   const textProps = {
     variant: 'subheading',
@@ -58,7 +61,7 @@ export const EntryTile = memo(function EntryTile({
       <View
         style={[
           styles.artwork,
-          createArchStyle(width - 2 * FRAME_WIDTH_DP, RADIUS.key),
+          createArchStyle(innerWidth, RADIUS.key),
           { height: artworkHeight },
           isCollected && { backgroundColor: container },
         ]}
@@ -75,7 +78,12 @@ export const EntryTile = memo(function EntryTile({
             {getFirstLetter(word)}
           </AppText>
         ) : (
-          <Headword word={word} maxFontSize={16} {...textProps} />
+          <Headword
+            word={word}
+            isHyphenated={isHyphenated}
+            maxFontSize={isHyphenated ? 14 : 16}
+            {...textProps}
+          />
         )}
       </View>
       {isFavourite && <EntryMark type="favourite" style={styles.favouriteMark} />}

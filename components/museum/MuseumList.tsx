@@ -75,7 +75,7 @@ export function MuseumList({ museum, onPressEntry }: MuseumListProps): ReactElem
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: pageMargin, paddingBottom: insets.bottom }}
-        ListHeaderComponent={<CollectionNotice entries={entries} />}
+        ListHeaderComponent={entries.length > 0 ? <CollectionNotice entries={entries} /> : null}
         ListEmptyComponent={
           <View style={{ minHeight: height * EMPTY_STATE_HEIGHT_FRACTION }}>
             <MuseumEmptyState museum={museum} />

@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
 import { useMuseumState } from '@/hooks/museum/useMuseumState';
+import { useProgress } from '@/hooks/useProgress';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import type { EraId, Word } from '@/lib/corpus/types';
 import type { MuseumEntry } from '@/lib/museum/entries';
@@ -20,8 +21,8 @@ import { MuseumList } from './MuseumList';
 
 type MuseumSheet = { type: 'guide' } | { type: 'hiddenWord'; word: Word };
 
-/** The word collection. The guide is a sidebar on a tablet in landscape, and a sheet elsewhere. */
-export function MuseumScreen(): ReactElement {
+/** The guide is a sidebar on a tablet in landscape, and a sheet elsewhere. */
+function MuseumView(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const museum = useMuseumState();
@@ -76,6 +77,12 @@ export function MuseumScreen(): ReactElement {
       {sheet?.type === 'hiddenWord' && <HiddenWordSheet word={sheet.word} onClose={closeSheet} />}
     </KeyboardAvoidingView>
   );
+}
+
+/** The word collection. A progress reset renews `createdAt`, which clears the query and filter. */
+export function MuseumScreen(): ReactElement {
+  const createdAt = useProgress((progress) => progress.profile.createdAt);
+  return <MuseumView key={createdAt} />;
 }
 
 const useStyles = createStyleHook((palette) => ({

@@ -15,7 +15,7 @@ export interface FittedWordProps extends Omit<AppTextProps, 'children'> {
   maxFontSize?: number;
 }
 
-/** Shows one Russian word on one line, reducing the font size until it fits the parent's width. */
+/** Shows one Russian word, reducing the font size until each line of `text` fits the parent. */
 export function FittedWord({
   text,
   variant,
@@ -26,9 +26,11 @@ export function FittedWord({
 }: FittedWordProps): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
   const { fontScale } = useAppearance();
+  const lines = text.split('\n');
+  const widthEm = Math.max(...lines.map(estimateSerifWidthEm));
   const fontSize = Math.min(
     maxFontSize * Math.min(fontScale, maxFontSizeMultiplier ?? getMaxFontScale(variant)),
-    size ? Math.floor(size.width / estimateSerifWidthEm(text)) : Infinity,
+    size ? Math.floor(size.width / widthEm) : Infinity,
   );
   const lineHeight = (fontSize * TEXT_STYLES[variant].lineHeight) / TEXT_STYLES[variant].fontSize;
   return (
@@ -36,7 +38,7 @@ export function FittedWord({
       <AppText
         variant={variant}
         allowFontScaling={false}
-        numberOfLines={1}
+        numberOfLines={lines.length}
         style={[{ fontSize, lineHeight }, style]}
         {...textProps}
       >

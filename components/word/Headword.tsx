@@ -5,20 +5,28 @@ import { AppText } from '@/components/ui/AppText';
 import { FittedWord, type FittedWordProps } from '@/components/ui/FittedWord';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { Word } from '@/lib/corpus/types';
+import { hyphenateWord } from '@/lib/text/hyphenate';
 import { addStressMark } from '@/lib/text/stress';
 import { transliterateWord } from '@/lib/text/transliterate';
 
 interface HeadwordProps extends Omit<FittedWordProps, 'text'> {
   word: Word;
+  /** Breaks the headword into two lines. */
+  isHyphenated?: boolean;
 }
 
 /** A headword with its stress mark, fitted to the parent's width. English adds the transliteration. */
-export function Headword({ word, ...textProps }: HeadwordProps): ReactElement {
+export function Headword({
+  word,
+  isHyphenated = false,
+  ...textProps
+}: HeadwordProps): ReactElement {
   const language = useLanguage();
+  const text = addStressMark(word.headword, word.stressIndex);
   return (
     <View style={styles.container}>
       <FittedWord
-        text={addStressMark(word.headword, word.stressIndex)}
+        text={isHyphenated ? hyphenateWord(text) : text}
         accessibilityLanguage="ru"
         {...textProps}
       />

@@ -44,8 +44,9 @@ function getEntryStatus(
   if (stored?.collected) {
     return stored.learned ? 'learned' : 'collected';
   }
-  // A favourite was marked on its detail screen, so a silhouette would only make it unreachable.
-  return isDictionaryMode || stored?.favourite ? 'readable' : 'hidden';
+  // A favourite or a note is added on the detail screen, which a silhouette would make unreachable.
+  const hasUserData = stored?.favourite || stored?.note !== undefined;
+  return isDictionaryMode || hasUserData ? 'readable' : 'hidden';
 }
 
 /** Returns the entries of the `words` that pass `filter`, in order. A search omits hidden ones. */

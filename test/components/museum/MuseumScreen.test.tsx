@@ -83,6 +83,22 @@ test('a word marked on its detail screen appears under Favourites', async () => 
   expect(screen.getByLabelText(`${firstWord.headword}, collected, favourite`)).toBeOnTheScreen();
 });
 
+test('a progress reset clears the query', async () => {
+  const services = await createTestServices();
+  await renderApp(services, { url: '/museum' });
+  await typeText('Search words', 'veche');
+  services.clock.advanceDays(1);
+
+  await openTab('Profile');
+  await pressButton('Reset progress');
+  await typeText(/to confirm/, 'erase');
+  await pressButton('Reset');
+  await pressButton('Got it');
+  await openTab('Museum');
+
+  expect(screen.getByLabelText('Search words')).toHaveDisplayValue('');
+});
+
 describe('search', () => {
   test('lists a collected word with its meaning', async () => {
     await renderMuseum([veche.id]);
@@ -111,11 +127,11 @@ describe('search', () => {
     expect(screen.getByText(veche.meaning.en)).toBeOnTheScreen();
   });
 
-  test('offers a reset when nothing matches', async () => {
+  test('offers to clear the query when nothing matches', async () => {
     await renderMuseum();
     await typeText('Search words', '%');
 
-    await pressButton('Reset search');
+    await pressElement(screen.getByText('Clear search'));
 
     expect(screen.getByText('Hall of Early Rus')).toBeOnTheScreen();
   });
@@ -131,6 +147,12 @@ describe('dictionary mode', () => {
   test('shows an undiscovered match without collecting it', () => {
     expect(screen.getByText(veche.meaning.en)).toBeOnTheScreen();
     expect(screen.getByText(`0 / ${corpus.words.length}`)).toBeOnTheScreen();
+  });
+
+  test('omits its notice above an empty state', async () => {
+    await pressButton('Learned');
+
+    expect(screen.queryByText('All words are visible')).toBeNull();
   });
 
   test('can be turned off from its notice', async () => {

@@ -27,6 +27,14 @@ test('a word is hidden unless it is collected or a favourite', () => {
   expect(statuses).toEqual(['hidden', 'hidden', 'readable', 'collected', 'learned']);
 });
 
+test('an uncollected word with a note is readable', () => {
+  const progress = createProgress({ [missedWord.id]: { note: 'see chronicle' } });
+
+  const { entries } = selectWithOptions({ wordProgress: progress.words, isSearching: true });
+
+  expect(entries).toMatchObject([{ word: missedWord, status: 'readable' }]);
+});
+
 test('dictionary mode makes hidden words readable', () => {
   const statuses = selectWithOptions({ isDictionaryMode: true }).entries.map(
     ({ status }) => status,

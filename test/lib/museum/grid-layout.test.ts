@@ -1,4 +1,4 @@
-import { getGridLayout, TILE_GAP_DP } from '@/lib/museum/grid-layout';
+import { getGridLayout, needsHyphenation, TILE_GAP_DP } from '@/lib/museum/grid-layout';
 
 test.each([
   { width: 288, isTablet: false, fontScale: 1, expected: 2 },
@@ -19,3 +19,15 @@ test('the tiles and gaps of a row fill the width', () => {
 
   expect(columnCount * tileWidth + (columnCount - 1) * TILE_GAP_DP).toBeCloseTo(681);
 });
+
+test.each([
+  { headword: 'борзописец', width: 90, fontScale: 1, expected: false },
+  { headword: 'столоначальник', width: 100, fontScale: 1, expected: true },
+  { headword: 'столоначальник', width: 130, fontScale: 1, expected: false },
+  { headword: 'столоначальник', width: 130, fontScale: 2, expected: true },
+])(
+  'needsHyphenation is $expected for $headword in $width dp at font scale $fontScale',
+  ({ headword, width, fontScale, expected }) => {
+    expect(needsHyphenation(headword, width, fontScale)).toBe(expected);
+  },
+);
