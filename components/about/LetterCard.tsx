@@ -29,7 +29,12 @@ export function LetterCard({ letter }: LetterCardProps): ReactElement {
     <Card style={styles.card}>
       <View style={styles.header}>
         <BarkPanel style={styles.glyphPanel}>
-          <AppText variant="display" color="error" allowFontScaling={false}>
+          <AppText
+            variant="display"
+            color="error"
+            allowFontScaling={false}
+            accessibilityLanguage="ru"
+          >
             {glyph.toUpperCase() + glyph}
           </AppText>
         </BarkPanel>
@@ -50,7 +55,7 @@ export function LetterCard({ letter }: LetterCardProps): ReactElement {
       >
         <AppText variant="lead">
           {prefix}
-          <AppText variant="heading" color="error">
+          <AppText variant="heading" color="error" isNested>
             {glyph}
           </AppText>
           {suffix}

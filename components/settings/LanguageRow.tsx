@@ -38,6 +38,7 @@ export function LanguageRow(): ReactElement {
               <RadioRow
                 key={option}
                 title={t(`settings.language.${option}`)}
+                accessibilityLanguage={option === 'system' ? undefined : option}
                 isSelected={option === language}
                 onPress={() => selectLanguage(option)}
               />

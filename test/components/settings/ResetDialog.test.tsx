@@ -5,7 +5,7 @@ import { populateUserTables } from '@/test/support/populate-user-tables';
 import { createTestServices, renderApp } from '@/test/support/render-app';
 import { readStoredProgress } from '@/test/support/test-store';
 
-const USER_CONTENT_CATEGORIES = /^(Word sets|Notes|Settings)$/;
+const USER_CONTENT_CATEGORIES = /^(Word sets|Notes|Settings, including language and theme)$/;
 
 let services;
 let initialProgress;
