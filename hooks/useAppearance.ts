@@ -23,3 +23,10 @@ export function useAppearance(): AppAppearance {
 export function usePalette(): Palette {
   return PALETTES[useAppearance().themeName];
 }
+
+const MAX_DECORATED_FONT_SCALE = 1.5;
+
+/** Reports whether the system text is so large that decoration must yield its space. */
+export function useIsTextLarge(): boolean {
+  return useAppearance().fontScale > MAX_DECORATED_FONT_SCALE;
+}

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
-import { useAppearance, usePalette } from '@/hooks/useAppearance';
+import { useIsTextLarge, usePalette } from '@/hooks/useAppearance';
 
 import { Disc } from './Disc';
 
@@ -13,8 +13,6 @@ const TONES = {
   neutral: { foreground: 'textMuted', container: 'background' },
 } as const;
 
-const MAX_FONT_SCALE = 1.5;
-
 export interface IconDiscProps {
   icon: LucideIcon;
   tone: keyof typeof TONES;
@@ -23,8 +21,8 @@ export interface IconDiscProps {
 /** A decorative icon that leads a row. It is omitted when large text needs the row's width. */
 export function IconDisc({ icon: Icon, tone }: IconDiscProps): ReactElement | null {
   const palette = usePalette();
-  const { fontScale } = useAppearance();
-  if (fontScale > MAX_FONT_SCALE) {
+  const isTextLarge = useIsTextLarge();
+  if (isTextLarge) {
     return null;
   }
   const { foreground, container } = TONES[tone];

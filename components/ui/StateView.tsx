@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/dimensions';
-import { usePalette } from '@/hooks/useAppearance';
+import { useIsTextLarge, usePalette } from '@/hooks/useAppearance';
 import { useWindowClass } from '@/hooks/useWindowClass';
 
 import { AppText } from './AppText';
@@ -30,7 +30,8 @@ export function StateView({
 }: StateViewProps): ReactElement {
   const palette = usePalette();
   const { isCompactHeight, isLandscape } = useWindowClass();
-  const size = isCompactHeight ? 96 : 156;
+  const isTextLarge = useIsTextLarge();
+  const size = isCompactHeight || isTextLarge ? 96 : 156;
   return (
     <View style={[styles.container, isCompactHeight && isLandscape && styles.row]}>
       <View>
@@ -44,7 +45,7 @@ export function StateView({
         )}
       </View>
       <View style={styles.body}>
-        <AppText role="heading" variant="heading" isCentered>
+        <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.6} isCentered>
           {title}
         </AppText>
         <AppText color="textMuted" isCentered>
