@@ -1,4 +1,4 @@
-import { createSearchKey, normalizeLetters } from '@/lib/text/normalize';
+import { createSearchKey, normalizeLetters, removeInvisibleCharacters } from '@/lib/text/normalize';
 
 // b, h, k, m and t are homoglyphs in upper case. Printed texts use ú for a stressed и.
 // prettier-ignore
@@ -9,9 +9,6 @@ const CYRILLIC_HOMOGLYPHS: Record<string, string> = {
 
 const CYRILLIC_LETTER = /[\u0400-\u04ff]/;
 
-/** Soft hyphen, zero-width space and byte order mark, which arrive with pasted text. */
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b\ufeff]/g;
-
 function replaceHomoglyphs(term: string): string {
   return CYRILLIC_LETTER.test(term)
     ? [...term].map((letter) => CYRILLIC_HOMOGLYPHS[letter] ?? letter).join('')
@@ -20,6 +17,6 @@ function replaceHomoglyphs(term: string): string {
 
 /** Returns the search key of a typed `query`. Latin homoglyphs in a Cyrillic term become Cyrillic. */
 export function createQueryKey(query: string): string {
-  const text = normalizeLetters(query.replace(INVISIBLE_CHARACTERS, ''));
+  const text = normalizeLetters(removeInvisibleCharacters(query));
   return createSearchKey(text.replace(/\S+/g, replaceHomoglyphs));
 }

@@ -1,7 +1,14 @@
 // Only acute and grave accents: removing every combining mark would turn й into и.
 const STRESS_MARKS = /[\u0300\u0301]/g;
 
+/** Soft hyphen, zero-width and direction marks, and byte order mark, which arrive with pasted text. */
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
+
 const MODERN_LETTERS: Record<string, string> = { ѣ: 'е', і: 'и', ѳ: 'ф', ѵ: 'и' };
+
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '');
+}
 
 /** Removes stress marks, including those in precomposed letters such as ѐ. */
 export function removeStressMarks(text: string): string {

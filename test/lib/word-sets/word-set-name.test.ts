@@ -7,6 +7,10 @@ test.each(['', '   ', '\t\n'])('rejects the blank name %j', (name) => {
   expect(findNameError(name, [])).toBe('empty');
 });
 
+test('rejects a name of only invisible characters', () => {
+  expect(findNameError('\u200b \u00ad\u200e', [])).toBe('empty');
+});
+
 test('accepts 60 code points that take 120 UTF-16 units', () => {
   expect(findNameError('📜'.repeat(60), [])).toBeNull();
 });
@@ -23,6 +27,7 @@ test.each([
   ['case', 'ВЕСЁЛЫЙ УРОК'],
   ['ё', 'Веселый урок'],
   ['repeated spaces', 'Весёлый   урок'],
+  ['a zero-width space', 'Весёлый урок\u200b'],
   ['outer spaces', ' Весёлый урок '],
 ])('rejects a name that differs from another only in %s', (_difference, name) => {
   expect(findNameError(name, otherWordSets)).toBe('duplicate');
