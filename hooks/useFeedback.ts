@@ -12,12 +12,11 @@ export function useFeedback(): (event: FeedbackEvent) => void {
   return useCallback(
     (event) => {
       const { isHapticsEnabled, isSoundEnabled } = progressStore.getState().progress.profile;
-      if (isHapticsEnabled) {
-        void feedbackPlayer.playHaptic(event);
-      }
-      if (isSoundEnabled && event !== 'selection') {
-        void feedbackPlayer.playSound(event);
-      }
+      // Rejections are discarded: a missing vibrator or a busy audio session needs no recovery.
+      void Promise.allSettled([
+        isHapticsEnabled && feedbackPlayer.playHaptic(event),
+        isSoundEnabled && event !== 'selection' && feedbackPlayer.playSound(event),
+      ]);
     },
     [feedbackPlayer, progressStore],
   );
