@@ -10,7 +10,9 @@ import { usePoolContext } from '@/hooks/usePoolContext';
 import type { GameType } from '@/lib/corpus/types';
 import { GAME_DEFINITIONS } from '@/lib/games/definitions';
 import type { WordFilter } from '@/lib/games/word-filter';
-import { countFilterMatches, getCountedWords, getWordPool } from '@/lib/games/word-pool';
+import { getCountedWords, getWordPool } from '@/lib/games/word-pool';
+
+import { useExclusionReasons } from './useExclusionReasons';
 
 interface WordRequirementProps {
   gameType: GameType;
@@ -27,7 +29,7 @@ export function WordRequirement({ gameType, filter }: WordRequirementProps): Rea
   const context = usePoolContext();
   const { minimumWordCount } = GAME_DEFINITIONS[gameType];
   const usableWords = getCountedWords(gameType, getWordPool(gameType, filter, context));
-  const matchCount = countFilterMatches(filter, context);
+  const reasons = useExclusionReasons(gameType, filter);
   return (
     <>
       <View aria-hidden style={styles.slots}>
@@ -38,14 +40,18 @@ export function WordRequirement({ gameType, filter }: WordRequirementProps): Rea
           <View key={index} style={styles.emptySlot} />
         ))}
       </View>
-      <AppText color="textMuted">
+      <AppText>
         {t('hub.shortfall.message', {
           game: t(`games.names.${gameType}`),
-          words: t('common.wordCount', { count: minimumWordCount }),
+          count: minimumWordCount,
           usableCount: usableWords.length,
         })}
-        {matchCount > usableWords.length && ` ${t('hub.shortfall.unusableWords')}`}
       </AppText>
+      {reasons.length > 0 && (
+        <AppText variant="caption" color="textMuted">
+          {reasons.join(' ')}
+        </AppText>
+      )}
     </>
   );
 }

@@ -22,7 +22,9 @@ describe('starting Pairs with an era filter over three collected words', () => {
 
   test('shows the "Not enough words" message', () => {
     expect(screen.getByText('Not enough words for this filter')).toBeOnTheScreen();
-    expect(screen.getByText('Pairs needs at least 6 words and has 3.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('“Pairs” needs at least 6 words. Suitable words: 3.'),
+    ).toBeOnTheScreen();
   });
 
   test('offers to remove only the collected filter', () => {

@@ -20,7 +20,7 @@ const MAX_WORD_SWAPS = 6;
 /** The filler has no historical letters, so one in a hidden word would give its position away. */
 const MODERN_SPELLING = /^[а-я]+$/;
 
-function getGridSize(isTablet: boolean): number {
+export function getGridSize(isTablet: boolean): number {
   return isTablet ? 10 : 8;
 }
 
