@@ -6,6 +6,7 @@ import { GameArtwork, type ArtworkName } from '@/components/game-launcher/artwor
 import { AppText } from '@/components/ui/AppText';
 import { TouchableCard } from '@/components/ui/Card';
 import { SPACING } from '@/constants/dimensions';
+import { useAppearance } from '@/hooks/useAppearance';
 import { useWindowClass } from '@/hooks/useWindowClass';
 
 interface HubCardProps {
@@ -18,6 +19,10 @@ interface HubCardProps {
   onPress: () => void;
 }
 
+const PHONE_ARTWORK_HEIGHT_DP = 68;
+const TABLET_ARTWORK_HEIGHT_DP = 148;
+const MAX_ARTWORK_SCALE = 1.5;
+
 /** An illustrated entry of the hub. On a tablet it is larger and has a description. */
 export function HubCard({
   name,
@@ -29,7 +34,11 @@ export function HubCard({
 }: HubCardProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet, isCompactHeight } = useWindowClass();
-  const topArtworkStyle = isTablet ? styles.tabletArtwork : styles.phoneArtwork;
+  // Large text widens the card, so the artwork grows with it.
+  const artworkScale = Math.min(useAppearance().fontScale, MAX_ARTWORK_SCALE);
+  const topArtworkStyle = {
+    height: (isTablet ? TABLET_ARTWORK_HEIGHT_DP : PHONE_ARTWORK_HEIGHT_DP) * artworkScale,
+  };
   return (
     <TouchableCard
       aria-label={[title, subtitle, note].filter(Boolean).join('. ')}
@@ -58,8 +67,6 @@ export function HubCard({
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: 0 },
   horizontalCard: { flexDirection: 'row-reverse' },
-  phoneArtwork: { height: 68 },
-  tabletArtwork: { height: 148 },
   sideArtwork: { width: '48%', minHeight: 64 },
   texts: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   tabletTexts: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.lg },

@@ -7,6 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { SPACING } from '@/constants/dimensions';
 import { useWordFilter } from '@/hooks/hub/useWordFilter';
+import { useProgress } from '@/hooks/useProgress';
 
 import { FilterChips } from './filters/FilterChips';
 import { FilterSummary } from './filters/FilterSummary';
@@ -14,7 +15,7 @@ import { HubCardGrid } from './HubCardGrid';
 import { ReviewCard } from './ReviewCard';
 import { WideningSheet } from './WideningSheet';
 
-export function HubScreen(): ReactElement {
+function HubContent(): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useWordFilter();
   const { launchGame, blockedGameType, clearBlockedGame } = useGameLauncher();
@@ -43,6 +44,12 @@ export function HubScreen(): ReactElement {
       )}
     </Screen>
   );
+}
+
+export function HubScreen(): ReactElement {
+  // A reset renews `createdAt`, so the key discards the previous profile's filter.
+  const createdAt = useProgress((progress) => progress.profile.createdAt);
+  return <HubContent key={createdAt} />;
 }
 
 const styles = StyleSheet.create({ content: { gap: SPACING.sm } });

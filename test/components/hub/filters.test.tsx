@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { toggleFavourite } from '@/lib/progress/word-rules';
 import { chooseFilterOption } from '@/test/support/hub-filters';
-import { pressButton } from '@/test/support/interactions';
+import { openTab, pressButton, typeText } from '@/test/support/interactions';
 import { getQuizWord } from '@/test/support/players/quiz-player';
 import { createTestServices, renderApp } from '@/test/support/render-app';
 import { corpus } from '@/test/support/shipped-corpus';
@@ -15,8 +15,10 @@ function getMatchCount() {
   return Number.parseInt(screen.getByLabelText(/in play$/).props['aria-label']);
 }
 
+let services;
+
 beforeEach(async () => {
-  const services = await createTestServices();
+  services = await createTestServices();
   const { commitChange, playQuiz } = await openTestStore(services);
   await playQuiz([corpus.words[0].id, corpus.words[1].id], false);
   await commitChange((progress, now) => toggleFavourite(progress, corpus.words[2].id, now));
@@ -68,6 +70,20 @@ test('the timeline card shows its note only under an era filter', async () => {
   await chooseFilterOption('All eras', 'Early Rus');
 
   expect(screen.getByText('Ignores era and chapter filters')).toBeOnTheScreen();
+});
+
+test('a progress reset clears the filter', async () => {
+  await pressButton('My words');
+  services.clock.advanceDays(1);
+
+  await openTab('Profile');
+  await pressButton('Reset progress');
+  await typeText(/to confirm/, 'erase');
+  await pressButton('Reset');
+  await pressButton('Got it');
+  await openTab('Games');
+
+  expect(getMatchCount()).toBe(corpus.words.length);
 });
 
 test('deleting the chosen set removes it from the filter', async () => {
