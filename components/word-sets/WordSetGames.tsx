@@ -20,7 +20,7 @@ interface WordSetGamesProps {
   wordSetId: string;
 }
 
-const MIN_PHONE_TILE_WIDTH_DP = 100;
+const MIN_PHONE_TILE_WIDTH_DP = 96;
 const MIN_TABLET_TILE_WIDTH_DP = 150;
 
 /** The last tile spans the remaining columns of its row. */

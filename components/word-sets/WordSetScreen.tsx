@@ -6,14 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { openFlipCards, openWordPicker } from '@/components/navigation/routes';
 import { ActionPanel } from '@/components/ui/ActionPanel';
 import { Button } from '@/components/ui/Button';
-import { ColumnPair } from '@/components/ui/ColumnPair';
 import { Screen } from '@/components/ui/Screen';
-import { WordSection } from '@/components/word/WordSection';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SPACING } from '@/constants/dimensions';
 import { useCorpus } from '@/hooks/useProgress';
 import { getWordSetWords } from '@/lib/word-sets/word-set-rules';
 
 import { EmptyWordSetView } from './EmptyWordSetView';
+import { WordCard } from './WordCard';
+import { WordCardList } from './WordCardList';
 import { WordSetGames } from './WordSetGames';
 import type { WordSetProps } from './WordSetGate';
 import { WordSetHeader } from './WordSetHeader';
@@ -22,20 +23,22 @@ function WordSetContent({ wordSet }: WordSetProps): ReactElement {
   const { t } = useTranslation();
   const words = getWordSetWords(wordSet, useCorpus());
   return (
-    <View style={styles.content}>
-      <ActionPanel
-        pictogram="open-book"
-        title={t('sets.cards.title')}
-        message={t('sets.cards.description')}
-        action={{ label: t('sets.cards.open'), onPress: () => openFlipCards(wordSet.id) }}
-      />
-      <ColumnPair
-        first={<WordSetGames wordSetId={wordSet.id} />}
-        second={
-          <WordSection title={t('common.wordCount', { count: words.length })} words={words} />
-        }
-      />
-    </View>
+    <WordCardList
+      data={words}
+      renderItem={({ item }) => <WordCard word={item} />}
+      ListHeaderComponent={
+        <View style={styles.listHeader}>
+          <ActionPanel
+            pictogram="open-book"
+            title={t('sets.cards.title')}
+            message={t('sets.cards.description')}
+            action={{ label: t('sets.cards.open'), onPress: () => openFlipCards(wordSet.id) }}
+          />
+          <WordSetGames wordSetId={wordSet.id} />
+          <SectionHeading>{t('common.wordCount', { count: words.length })}</SectionHeading>
+        </View>
+      }
+    />
   );
 }
 
@@ -44,6 +47,7 @@ export function WordSetScreen({ wordSet }: WordSetProps): ReactElement {
   const isEmpty = getWordSetWords(wordSet, useCorpus()).length === 0;
   return (
     <Screen
+      isScrollable={isEmpty}
       header={<WordSetHeader wordSet={wordSet} />}
       footer={
         <Button
@@ -59,4 +63,4 @@ export function WordSetScreen({ wordSet }: WordSetProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACING.lg } });
+const styles = StyleSheet.create({ listHeader: { gap: SPACING.lg } });

@@ -26,6 +26,14 @@ test('creating a set opens its page', async () => {
   expect(screen.getByText('No words yet')).toBeOnTheScreen();
 });
 
+test('the card after the last set asks for the name of a new one', async () => {
+  await renderWithWordSets([createTestWordSet(3)], '/word-sets');
+
+  await pressButton(/^Another set/);
+
+  expect(screen.getByLabelText('Name')).toBeOnTheScreen();
+});
+
 test.each([
   ['an empty', '  ', 'Enter a name for the set.'],
   ['a too long', 'a'.repeat(61), 'Shorten the name to 60 characters.'],

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton, typeText } from '@/test/support/interactions';
 import { getQuizWord } from '@/test/support/players/quiz-player';
+import { corpus } from '@/test/support/shipped-corpus';
 import { createTestWordSet } from '@/test/support/word-sets';
 
 import { renderWithWordSets } from './render-word-sets';
@@ -46,6 +47,13 @@ test('a game that needs more words leads to the picker', async () => {
   await pressButton('Add words');
 
   expect(screen.getByLabelText('Search words')).toBeOnTheScreen();
+});
+
+test('a set of the whole corpus mounts only its first words', async () => {
+  await renderWithWordSets([createTestWordSet(corpus.words.length)], `/word-sets/${wordSet.id}`);
+
+  expect(screen.getByText(corpus.words[0].meaning.en)).toBeOnTheScreen();
+  expect(screen.queryByText(corpus.words.at(-1).meaning.en)).toBeNull();
 });
 
 test('a set whose words are all retired shows the empty state', async () => {
