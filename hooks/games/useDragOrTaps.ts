@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { useFeedback } from '@/hooks/useFeedback';
 
 import { type BoardDrag, type BoardDragOptions, useBoardDrag } from './useBoardDrag';
+import { useRepeatedTapGuard } from './useRepeatedTapGuard';
 
 interface DragOrTapsOptions extends BoardDragOptions {
   /** If false, the second tapped item replaces the first as the source. */
@@ -21,6 +22,7 @@ export function useDragOrTaps({ canDrop, ...dragOptions }: DragOrTapsOptions): D
   const playFeedback = useFeedback();
   const boardDrag = useBoardDrag(dragOptions);
   const [tappedIndex, setTappedIndex] = useState<number | null>(null);
+  const { guardedIndex, guardItem } = useRepeatedTapGuard();
   const isDragging = boardDrag.drag !== null;
 
   if (isDragging && tappedIndex !== null) {
@@ -29,7 +31,7 @@ export function useDragOrTaps({ canDrop, ...dragOptions }: DragOrTapsOptions): D
 
   const tapItem = useCallback(
     (index: number) => {
-      if (isDragging) {
+      if (isDragging || index === guardedIndex) {
         return;
       }
       playFeedback('selection');
@@ -37,12 +39,14 @@ export function useDragOrTaps({ canDrop, ...dragOptions }: DragOrTapsOptions): D
         setTappedIndex(null);
       } else if (tappedIndex !== null && canDrop(tappedIndex, index)) {
         setTappedIndex(null);
+        // The second touch of a double tap would make the target the source of the next drop.
+        guardItem(index);
         void onDrop(tappedIndex, index);
       } else {
         setTappedIndex(index);
       }
     },
-    [isDragging, tappedIndex, canDrop, onDrop, playFeedback],
+    [isDragging, tappedIndex, guardedIndex, guardItem, canDrop, onDrop, playFeedback],
   );
 
   return { ...boardDrag, tappedIndex, tapItem };

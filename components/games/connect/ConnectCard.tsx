@@ -60,6 +60,7 @@ export function ConnectCard({
       <Touchable
         testID={`connect-${column}`}
         aria-label={hasVerdict(status) ? t(`games.announcement.${status}`, pair) : text}
+        accessibilityLanguage={column === 'word' && !hasVerdict(status) ? 'ru' : undefined}
         aria-selected={status === 'selected'}
         accessibilityHint={hasVerdict(status) ? undefined : t(`connect.cardHints.${column}`)}
         disabled={hasVerdict(status)}

@@ -6,7 +6,9 @@ import type { BoardProps } from '@/components/games/board-props';
 import { NotePanel } from '@/components/games/shared/NotePanel';
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/dimensions';
+import { useRepeatedTapGuard } from '@/hooks/games/useRepeatedTapGuard';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFeedback } from '@/hooks/useFeedback';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useWindowClass } from '@/hooks/useWindowClass';
@@ -27,6 +29,8 @@ export function PairsBoardView({
   const language = useLanguage();
   const { isLandscape, isTablet, isCompactHeight } = useWindowClass();
   const [areaSize, handleLayout] = useMeasuredSize();
+  const playFeedback = useFeedback();
+  const { guardedIndex, guardItem } = useRepeatedTapGuard();
   const lastCard = board.selectedCards.at(-1);
   useAnnouncement(lastCard && describeCard(board, lastCard, language, t));
 
@@ -40,6 +44,16 @@ export function PairsBoardView({
     );
     return () => clearTimeout(timer);
   }, [board, dispatchAction]);
+
+  function flipCard(cardIndex: number): void {
+    // The second touch of a double tap would dismiss a mismatch and start the next move.
+    if (cardIndex === guardedIndex) {
+      return;
+    }
+    guardItem(cardIndex);
+    playFeedback('selection');
+    void dispatchAction({ type: 'flip', cardIndex });
+  }
 
   return (
     <View style={[styles.board, isLandscape && styles.landscape]}>
@@ -67,13 +81,7 @@ export function PairsBoardView({
         {isLandscape && <PairsProgressRow board={board} />}
       </View>
       <View testID="pairs-area" style={styles.area} onLayout={handleLayout}>
-        {areaSize && (
-          <PairsGrid
-            board={board}
-            areaSize={areaSize}
-            onFlip={(cardIndex) => void dispatchAction({ type: 'flip', cardIndex })}
-          />
-        )}
+        {areaSize && <PairsGrid board={board} areaSize={areaSize} onFlip={flipCard} />}
       </View>
       {!isLandscape && <PairsProgressRow board={board} />}
     </View>

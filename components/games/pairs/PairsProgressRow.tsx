@@ -26,7 +26,7 @@ export function PairsProgressRow({ board }: PairsProgressRowProps): ReactElement
   const phoneEmblemSize = isCompactHeight ? 30 : 38;
   const emblemSize = isTablet ? 56 : phoneEmblemSize;
   return (
-    <View style={[styles.row, isTablet && styles.tabletRow]}>
+    <View style={[styles.row, isCompactHeight && styles.compactRow, isTablet && styles.tabletRow]}>
       {board.words.map((_word, answerIndex) => {
         const answer = board.answers[answerIndex];
         return answer ? (
@@ -62,7 +62,8 @@ export function PairsProgressRow({ board }: PairsProgressRowProps): ReactElement
 }
 
 const useStyles = createStyleHook((palette) => ({
-  row: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  row: { minHeight: 72, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  compactRow: { minHeight: 60 },
   tabletRow: { minHeight: 96, gap: SPACING.sm },
   emptyDisc: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: palette.panelBorder },
   texts: { flex: 1 },

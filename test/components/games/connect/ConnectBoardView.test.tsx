@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getFirstSentence } from '@/lib/text/sentences';
 import { dragBetween, startDragGame } from '@/test/support/board-drag';
-import { pressButton, pressElement } from '@/test/support/interactions';
+import { advanceTime, pressButton, pressElement } from '@/test/support/interactions';
 import {
   getConnectWords,
   getMeaningCard,
@@ -65,4 +65,27 @@ test('tapping a second word moves the selection to it', async () => {
   await pressElement(getWordCard(otherWord));
 
   expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName(otherWord.headword);
+});
+
+test('a double tap on a wrong meaning does not select it for the next line', async () => {
+  await pressElement(getWordCard(word));
+
+  fireEvent.press(getMeaningCard(otherWord));
+  await advanceTime(150);
+  await pressElement(getMeaningCard(otherWord));
+
+  expect(getMeaningCard(otherWord)).not.toBeSelected();
+});
+
+test('a wrong meaning can be selected after the double-tap interval', async () => {
+  await pressElement(getWordCard(word));
+  await pressElement(getMeaningCard(otherWord));
+
+  await pressElement(getMeaningCard(otherWord));
+
+  expect(getMeaningCard(otherWord)).toBeSelected();
+});
+
+test('a word card is read in Russian', () => {
+  expect(getWordCard(word)).toHaveProp('accessibilityLanguage', 'ru');
 });
