@@ -1,5 +1,7 @@
+import { splitCitation } from '@/lib/corpus/citation';
 import type { Example, Word } from '@/lib/corpus/types';
 import { pickIndex, shuffleItems } from '@/lib/random';
+import { createSearchKey } from '@/lib/text/normalize';
 
 import { appendAnswer } from './board';
 import { takeDistinctWords } from './synonyms';
@@ -23,6 +25,8 @@ export interface QuizAction {
 
 const OPTION_COUNT = 4;
 const REVIEW_QUESTION_TYPES = ['word-to-meaning', 'meaning-to-word', 'citation-to-word'] as const;
+/** The trailing vowels and signs of a headword, after a stem of at least three letters. */
+const HEADWORD_ENDING = /(?<=.{3})[аеиоуыэюяйь]+$/;
 
 /** Yields `word`, then distractors: same era and part of speech, then same era, then any. */
 function* generateOptions(word: Word, { corpus, random }: BoardContext): Generator<Word> {
@@ -34,13 +38,23 @@ function* generateOptions(word: Word, { corpus, random }: BoardContext): Generat
   yield* shuffleItems(corpus.words, random);
 }
 
+/** Returns whether another form of `word` stays visible when `example.wordForm` is blanked. */
+function revealsAnswer(example: Example, word: Word): boolean {
+  const stem = createSearchKey(word.headword).replace(HEADWORD_ENDING, '');
+  return splitCitation(example)
+    .filter(({ isWordForm }) => !isWordForm)
+    .flatMap(({ text }) => createSearchKey(text).split(/[^а-я]+/))
+    .some((term) => term.startsWith(stem));
+}
+
 /** A review cycles through the three question types; other sessions ask for the meaning. */
 function createQuestion(word: Word, { origin, boardIndex, random }: BoardContext): QuizQuestion {
   const type = REVIEW_QUESTION_TYPES[boardIndex % REVIEW_QUESTION_TYPES.length];
   if (origin !== 'review' || type === 'word-to-meaning') {
     return { type: 'word-to-meaning' };
   }
-  const example = word.examples[pickIndex(word.examples.length, random)];
+  const examples = word.examples.filter((example) => !revealsAnswer(example, word));
+  const example = examples[pickIndex(examples.length, random)];
   return type === 'citation-to-word' && example ? { type, example } : { type: 'meaning-to-word' };
 }
 

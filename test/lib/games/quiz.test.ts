@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { quizDefinition } from '@/lib/games/quiz';
 import { getSynonymKey } from '@/lib/games/synonyms';
 import { createSelectionContext } from '@/test/support/selection-context';
-import { corpus } from '@/test/support/shipped-corpus';
+import { corpus, getWordByText } from '@/test/support/shipped-corpus';
 
 function assertForAnyBoard(assertBoard) {
   fc.assert(
@@ -53,5 +53,25 @@ test('only the asked word is a correct answer', () => {
       ({ id }) => quizDefinition.reduceBoard(board, { selectedWordId: id }).answers[0].isCorrect,
     );
     expect(correctOptions).toEqual([board.word]);
+  });
+});
+
+describe('a citation question', () => {
+  const revealingExample = { text: 'Поясъ с мошною, в мошне золотые', wordForm: 'мошною' };
+  const safeExample = { text: 'Мошна пуста', wordForm: 'Мошна' };
+
+  function createQuestion(examples) {
+    const context = { ...createSelectionContext({ seed: 1 }), origin: 'review', boardIndex: 2 };
+    return quizDefinition.createBoard([{ ...getWordByText('мошна'), examples }], context).question;
+  }
+
+  test('skips the citations that show another form of the word', () => {
+    const question = createQuestion([safeExample, revealingExample, revealingExample]);
+
+    expect(question).toEqual({ type: 'citation-to-word', example: safeExample });
+  });
+
+  test('is replaced by the meaning if every citation shows another form of the word', () => {
+    expect(createQuestion([revealingExample])).toEqual({ type: 'meaning-to-word' });
   });
 });
