@@ -1,6 +1,6 @@
 import { ERA_IDS, type GameType, type Quest, type Word } from '@/lib/corpus/types';
 import type { LocalDate } from '@/lib/local-date';
-import { type RandomSource, shuffleItems } from '@/lib/random';
+import { createSeededRandom, type RandomSource, shuffleItems } from '@/lib/random';
 import { isMeaningTested } from '@/lib/review/scheduler';
 import { isWordDue, sortByPriority } from '@/lib/review/word-priority';
 
@@ -102,4 +102,12 @@ export function selectWords(request: SessionRequest, context: SelectionContext):
     case 'review':
       return selectReviewWords(context);
   }
+}
+
+/** Returns whether `request` has enough words for a session, which no random draw affects. */
+export function canPlayRequest(
+  request: SessionRequest,
+  context: Omit<SelectionContext, 'random'>,
+): boolean {
+  return selectWords(request, { ...context, random: createSeededRandom(0) }).boardCount > 0;
 }

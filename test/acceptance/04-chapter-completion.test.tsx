@@ -25,7 +25,7 @@ describe('finishing the three quests of the first chapter', () => {
   });
 
   test('adds 50 XP on top of the XP for 13 answers and 3 quests', async () => {
-    expect(screen.getByLabelText('Chapter done: +50 XP')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Chapter complete: +50 XP')).toBeOnTheScreen();
 
     await returnToEraMap();
     await openTab('Profile');

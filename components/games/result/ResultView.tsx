@@ -6,6 +6,7 @@ import { Wreath } from '@/components/progress/Wreath';
 import { XpTile } from '@/components/progress/XpTile';
 import { StatTile } from '@/components/ui/StatTile';
 import { WordSection } from '@/components/word/WordSection';
+import { isChapterBonusLevelUp } from '@/lib/games/session-summary';
 import { formatPercent, getAccuracy, getAccuracyGrade, getScore } from '@/lib/progress/statistics';
 
 import { ResultActions, type ResultActionsProps } from './ResultActions';
@@ -34,7 +35,8 @@ export function ResultView(props: ResultActionsProps): ReactElement {
           <XpTile gainedXp={xpAfter - xpBefore} />
         </>
       }
-      xpBefore={xpBefore}
+      // The chapter summary, which follows, shows the banner for a level that its bonus reached.
+      xpBefore={isChapterBonusLevelUp(props.summary) ? xpAfter : xpBefore}
       xpAfter={xpAfter}
       footer={<ResultActions {...props} />}
     >

@@ -13,16 +13,29 @@ interface GameScreenProps {
   request: SessionRequest;
 }
 
-interface SessionProps extends GameScreenProps {
-  onStartSession: (request: SessionRequest) => void;
+interface SessionInput extends GameScreenProps {
+  /** The chapter that an earlier session on this route completed. */
+  unrevealedChapterId?: string;
 }
 
-function StartedSession({
-  store,
-  ...resultProps
-}: SessionProps & { store: SessionStore }): ReactElement {
+interface SessionProps extends SessionInput {
+  onStartSession: (input: SessionInput) => void;
+}
+
+function StartedSession({ store, ...props }: SessionProps & { store: SessionStore }): ReactElement {
   const summary = useStore(store, (state) => state.summary);
-  return summary ? <ResultView summary={summary} {...resultProps} /> : <PlayView store={store} />;
+  if (!summary) {
+    return <PlayView store={store} />;
+  }
+  const unrevealedChapterId = summary.completedChapterId ?? props.unrevealedChapterId;
+  return (
+    <ResultView
+      summary={summary}
+      request={props.request}
+      unrevealedChapterId={unrevealedChapterId}
+      onStartSession={(request) => props.onStartSession({ request, unrevealedChapterId })}
+    />
+  );
 }
 
 function Session(props: SessionProps): ReactElement {
@@ -36,14 +49,13 @@ function Session(props: SessionProps): ReactElement {
 
 /** Plays `request`, and then any replay or next quest, on one route. */
 export function GameScreen({ request }: GameScreenProps): ReactElement {
-  const [current, setCurrent] = useState({ request, sessionIndex: 0 });
-  return (
-    <Session
-      key={current.sessionIndex}
-      request={current.request}
-      onStartSession={(next) =>
-        setCurrent({ request: next, sessionIndex: current.sessionIndex + 1 })
-      }
-    />
-  );
+  const [input, setInput] = useState<SessionInput>({ request });
+  const [sessionIndex, setSessionIndex] = useState(0);
+
+  function startSession(nextInput: SessionInput): void {
+    setInput(nextInput);
+    setSessionIndex(sessionIndex + 1);
+  }
+
+  return <Session key={sessionIndex} {...input} onStartSession={startSession} />;
 }

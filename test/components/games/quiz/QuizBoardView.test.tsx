@@ -9,10 +9,10 @@ import { openTestStore } from '@/test/support/test-store';
 
 const DUE_WORDS = corpus.words.slice(0, 3);
 
-/** Starts a review of three due words and answers its first `roundCount` rounds. */
-async function playReview(roundCount) {
+/** Starts a review of `dueWords` and answers its first `roundCount` rounds. */
+async function playReview(roundCount, dueWords = DUE_WORDS) {
   const services = await createTestServices();
-  await (await openTestStore(services)).playQuiz(DUE_WORDS.map(({ id }) => id));
+  await (await openTestStore(services)).playQuiz(dueWords.map(({ id }) => id));
   services.clock.advanceDays(10);
   await renderApp(services, { url: getGameUrl({ origin: 'review' }) });
   await playBoards(roundCount, () => pressElement(screen.getAllByTestId('quiz-option')[0]));
@@ -44,10 +44,17 @@ test('the third review question shows a citation and is answered with the omitte
   expect(screen.getByText('Correct!')).toBeOnTheScreen();
 });
 
-test('replaying a finished review says that nothing is due', async () => {
+test('a review that leaves no word due offers only Back', async () => {
   await playReview(3);
 
-  await pressButton('Replay');
+  expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Replay|Review more/ })).toBeNull();
+});
 
-  expect(screen.getByText('All reviewed')).toBeOnTheScreen();
+test('a review that leaves a word due can be continued with that word', async () => {
+  await playReview(10, corpus.words.slice(0, 11));
+
+  await pressButton('Review more');
+
+  expect(screen.getByText('0 / 1')).toBeOnTheScreen();
 });
