@@ -3,7 +3,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BoardProps } from '@/components/games/board-props';
+import type { BoardViewProps } from '@/components/games/board-props';
 import { SpellingLayout } from '@/components/games/shared/letters/SpellingLayout';
 import type { ButtonProps } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -35,7 +35,8 @@ function describeLastMove(board: AnagramBoard, t: TFunction): string | undefined
 export function AnagramBoardView({
   board,
   dispatchAction,
-}: BoardProps<AnagramBoard, AnagramAction>): ReactElement {
+  feedbackInset,
+}: BoardViewProps<AnagramBoard, AnagramAction>): ReactElement {
   const { t } = useTranslation();
   const playFeedback = useFeedback();
   const { isCompactHeight } = useWindowClass();
@@ -64,25 +65,24 @@ export function AnagramBoardView({
   return (
     <SpellingLayout
       prompt={<AnagramPrompt word={board.word} />}
-      renderLetters={(areaSize) => {
-        const layout = computeAnagramLayout(areaSize, board.tiles.length);
-        return (
-          <>
-            <EmptyCells grid={layout.slots} variant="outlined" />
-            <EmptyCells grid={layout.keys} variant="filled" />
-            <AnagramSlots
-              board={board}
-              layout={layout}
-              onRemove={(slotIndex) => void dispatchAction({ type: 'remove', slotIndex })}
-            />
-            <AnagramTiles
-              board={board}
-              layout={layout}
-              onPlace={(tileIndex) => void dispatchAction({ type: 'place', tileIndex })}
-            />
-          </>
-        );
-      }}
+      feedbackInset={feedbackInset}
+      computeLayout={(areaSize) => computeAnagramLayout(areaSize, board.tiles.length)}
+      renderLetters={(layout) => (
+        <>
+          <EmptyCells grid={layout.slots} variant="outlined" />
+          <EmptyCells grid={layout.keys} variant="filled" />
+          <AnagramSlots
+            board={board}
+            layout={layout}
+            onRemove={(slotIndex) => void dispatchAction({ type: 'remove', slotIndex })}
+          />
+          <AnagramTiles
+            board={board}
+            layout={layout}
+            onPlace={(tileIndex) => void dispatchAction({ type: 'place', tileIndex })}
+          />
+        </>
+      )}
       footer={<ButtonRow buttons={[undoButton, revealButton]} />}
     />
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BoardProps } from '@/components/games/board-props';
+import type { BoardViewProps } from '@/components/games/board-props';
 import { SpellingLayout } from '@/components/games/shared/letters/SpellingLayout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { countMisses, type HangmanAction, type HangmanBoard } from '@/lib/games/hangman';
@@ -15,25 +15,25 @@ import { HangmanWord } from './HangmanWord';
 export function HangmanBoardView({
   board,
   dispatchAction,
-}: BoardProps<HangmanBoard, HangmanAction>): ReactElement {
+  feedbackInset,
+}: BoardViewProps<HangmanBoard, HangmanAction>): ReactElement {
   const { t } = useTranslation();
   useAnnouncement(describeLastGuess(board, t));
   return (
     <SpellingLayout
       prompt={<HangmanPrompt word={board.word} missCount={countMisses(board)} />}
-      renderLetters={(areaSize) => {
-        const layout = computeHangmanLayout(areaSize, board);
-        return (
-          <>
-            <HangmanWord board={board} layout={layout} />
-            <HangmanKeyboard
-              board={board}
-              grid={layout.keys}
-              onGuess={(letter) => void dispatchAction({ letter })}
-            />
-          </>
-        );
-      }}
+      feedbackInset={feedbackInset}
+      computeLayout={(areaSize) => computeHangmanLayout(areaSize, board)}
+      renderLetters={(layout) => (
+        <>
+          <HangmanWord board={board} layout={layout} />
+          <HangmanKeyboard
+            board={board}
+            grid={layout.keys}
+            onGuess={(letter) => void dispatchAction({ letter })}
+          />
+        </>
+      )}
     />
   );
 }

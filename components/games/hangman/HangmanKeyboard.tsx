@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { LetterGrid } from '@/components/games/shared/letters/letter-grid';
 import { LetterButton } from '@/components/games/shared/letters/LetterButton';
 import { LetterTile, type LetterTileVariant } from '@/components/games/shared/letters/LetterTile';
+import { useLanguage } from '@/hooks/useLanguage';
 import { isBoardComplete } from '@/lib/games/board';
 import { getGuessStatus, type GuessStatus, type HangmanBoard } from '@/lib/games/hangman';
+import { transliterateWord } from '@/lib/text/transliterate';
 
 import { describeKey } from './hangman-labels';
 
@@ -23,6 +25,7 @@ const KEY_VARIANTS: Record<GuessStatus, LetterTileVariant> = {
 
 export function HangmanKeyboard({ board, grid, onGuess }: HangmanKeyboardProps): ReactElement[] {
   const { t } = useTranslation();
+  const language = useLanguage();
   return board.keyboardLetters.map((letter, index) => {
     const status = getGuessStatus(board, letter);
     return (
@@ -35,7 +38,12 @@ export function HangmanKeyboard({ board, grid, onGuess }: HangmanKeyboardProps):
         isDisabled={status !== 'unused' || isBoardComplete(board)}
         onPress={() => onGuess(letter)}
       >
-        <LetterTile letter={letter} variant={KEY_VARIANTS[status]} size={grid.cellSize} />
+        <LetterTile
+          letter={letter}
+          variant={KEY_VARIANTS[status]}
+          size={grid.cellSize}
+          caption={language === 'en' ? transliterateWord(letter) : undefined}
+        />
       </LetterButton>
     );
   });

@@ -37,7 +37,12 @@ export function HangmanPrompt({ word, missCount }: HangmanPromptProps): ReactEle
             />
           ))}
         </View>
-        <AppText variant={promptSize === 'large' ? 'body' : 'caption'} color="textMuted" isCentered>
+        <AppText
+          variant={promptSize === 'large' ? 'body' : 'caption'}
+          color="textMuted"
+          maxFontSizeMultiplier={1.3}
+          isCentered
+        >
           {describeCandles(missCount, t)}
         </AppText>
       </View>

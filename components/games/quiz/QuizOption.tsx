@@ -44,10 +44,11 @@ export function QuizOption({
   const text = showsMeaning ? word.meaning[language] : word.headword;
   const color = isDisabled && !hasVerdict(status) ? 'textMuted' : STATUS_TEXT_COLORS[status];
   return (
-    <Shake errorCount={Number(status === 'wrong')}>
+    <Shake errorCount={Number(status === 'wrong')} style={styles.frame}>
       <Touchable
         testID="quiz-option"
         aria-label={hasVerdict(status) ? t(`games.options.${status}`, { text }) : text}
+        accessibilityLanguage={showsMeaning || hasVerdict(status) ? undefined : 'ru'}
         disabled={isDisabled}
         onPress={onPress}
         style={[styles.option, isTablet && styles.tabletOption, statusStyles[status]]}
@@ -67,8 +68,10 @@ export function QuizOption({
 }
 
 const styles = StyleSheet.create({
+  frame: { flexGrow: 1 },
   option: {
-    minHeight: 58,
+    flexGrow: 1,
+    minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
@@ -78,7 +81,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderBottomWidth: EDGE_HEIGHT_DP,
   },
-  tabletOption: { minHeight: 88, paddingHorizontal: SPACING.xl },
+  tabletOption: { minHeight: 72, paddingHorizontal: SPACING.xl },
   text: { flex: 1 },
-  tabletText: { fontSize: 22, lineHeight: 30 },
+  tabletText: { fontSize: 24, lineHeight: 34 },
 });

@@ -29,8 +29,9 @@ export function QuizPrompt({ word, question }: QuizPromptProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { isTablet } = useWindowClass();
+  const textStyle = [styles.text, isTablet && styles.tabletText];
   return (
-    <BarkPanel testID="quiz-prompt" style={[styles.panel, isTablet && styles.tabletPanel]}>
+    <BarkPanel testID="quiz-prompt" style={styles.panel}>
       <SectionHeading isCentered>{t(`quiz.questions.${question.type}`)}</SectionHeading>
       {question.type === 'word-to-meaning' && (
         <Headword
@@ -42,7 +43,7 @@ export function QuizPrompt({ word, question }: QuizPromptProps): ReactElement {
         />
       )}
       {question.type === 'meaning-to-word' && (
-        <AppText variant="lead" isCentered style={styles.text}>
+        <AppText variant="lead" isCentered style={textStyle}>
           {word.meaning[language]}
         </AppText>
       )}
@@ -53,7 +54,7 @@ export function QuizPrompt({ word, question }: QuizPromptProps): ReactElement {
             isCentered
             accessibilityLanguage="ru"
             aria-label={replaceWordForm(question.example, t('quiz.blank'))}
-            style={styles.text}
+            style={textStyle}
           >
             {replaceWordForm(question.example, '_______')}
           </AppText>
@@ -70,6 +71,6 @@ export function QuizPrompt({ word, question }: QuizPromptProps): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, justifyContent: 'center' },
-  tabletPanel: { minHeight: 300 },
   text: { marginVertical: SPACING.md },
+  tabletText: { fontSize: 28, lineHeight: 42 },
 });

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { LeaveGuard } from '@/components/navigation/LeaveGuard';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Entrance } from '@/components/ui/motion/Entrance';
 import { Screen } from '@/components/ui/Screen';
+import { SPACING } from '@/constants/dimensions';
 import { useOutcomeFeedback } from '@/hooks/games/useOutcomeFeedback';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { isBoardComplete } from '@/lib/games/board';
 import type { SessionStore } from '@/store/session-store';
 
@@ -30,6 +33,16 @@ export function PlayView({ store }: PlayViewProps): ReactElement {
   const BoardView = BOARD_VIEWS[session.gameType];
   useOutcomeFeedback(lastOutcome);
 
+  const [panelSize, handlePanelLayout] = useMeasuredSize();
+  const screenBottomPadding = Math.max(useSafeAreaInsets().bottom, SPACING.md);
+  const feedbackInset =
+    isComplete && panelSize ? panelSize.height + SPACING.md - screenBottomPadding : 0;
+  const panelProps = {
+    gameType: session.gameType,
+    onContinue: advanceBoard,
+    onLayout: handlePanelLayout,
+  };
+
   return (
     <View style={styles.fill}>
       <Screen
@@ -38,20 +51,18 @@ export function PlayView({ store }: PlayViewProps): ReactElement {
       >
         <DoubleTapGuard key={boardIndex} style={styles.fill}>
           <Entrance effect="fade" style={styles.fill}>
-            <BoardView board={board} dispatchAction={dispatchAction} />
+            <BoardView
+              board={board}
+              dispatchAction={dispatchAction}
+              feedbackInset={feedbackInset}
+            />
           </Entrance>
         </DoubleTapGuard>
       </Screen>
       {isComplete && board.words.length === 1 && lastOutcome && (
-        <RoundFeedbackPanel
-          outcome={lastOutcome}
-          gameType={session.gameType}
-          onContinue={advanceBoard}
-        />
+        <RoundFeedbackPanel outcome={lastOutcome} {...panelProps} />
       )}
-      {isComplete && board.words.length > 1 && (
-        <BoardCompletePanel board={board} onContinue={advanceBoard} />
-      )}
+      {isComplete && board.words.length > 1 && <BoardCompletePanel board={board} {...panelProps} />}
       {session.status !== 'finished' && (
         <LeaveGuard
           title={t('games.leave.title')}

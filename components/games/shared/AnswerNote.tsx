@@ -21,6 +21,9 @@ const LAYOUTS = {
   column: { emblemSize: 140, title: 'heading', history: 'reading' },
 } as const;
 
+/** The largest text scale at which a three-line title fits the `row` panel without scrolling. */
+const MAX_FONT_SCALE = 1.5;
+
 export type AnswerNoteLayout = keyof typeof LAYOUTS;
 
 interface AnswerNoteProps {
@@ -34,26 +37,23 @@ export function AnswerNote({ answer: { word, isCorrect }, layout }: AnswerNotePr
   const { emblemSize, title, history } = LAYOUTS[layout];
   const isCentered = layout === 'column';
   const color = isCorrect ? 'primary' : 'error';
+  const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE, isCentered };
   return (
-    <Entrance key={word.id} effect="fade" style={styles.container}>
-      <ScrollView contentContainerStyle={[styles.content, !isCentered && styles.row]}>
-        <View>
-          <EraEmblem entry={word} size={emblemSize} isOnTint />
-          <VerdictMark isCorrect={isCorrect} size={8 + emblemSize / 5} style={styles.mark} />
-        </View>
-        <View
-          accessible
-
-          style={isCentered ? styles.columnTexts : styles.texts}
-        >
-          <AppText variant={title} isCentered={isCentered}>
-            <AppText variant={title} color={color} style={styles.headword}>
+    <Entrance key={word.id} effect="fade" style={[styles.container, !isCentered && styles.row]}>
+      <View>
+        <EraEmblem entry={word} size={emblemSize} isOnTint />
+        <VerdictMark isCorrect={isCorrect} size={8 + emblemSize / 5} style={styles.mark} />
+      </View>
+      <ScrollView style={isCentered ? styles.columnScrollView : styles.rowScrollView}>
+        <View accessible style={isCentered && styles.columnTexts}>
+          <AppText variant={title} {...textProps}>
+            <AppText variant={title} color={color} isNested style={styles.headword} {...textProps}>
               {addStressMark(word.headword, word.stressIndex)}
             </AppText>
             {` — ${word.meaning[language]}`}
           </AppText>
           {history && (
-            <AppText variant={history} color="textMuted" isCentered={isCentered}>
+            <AppText variant={history} color="textMuted" {...textProps}>
               {getFirstSentence(word.context[language])}
             </AppText>
           )}
@@ -64,11 +64,11 @@ export function AnswerNote({ answer: { word, isCorrect }, layout }: AnswerNotePr
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
   row: { flexDirection: 'row' },
   mark: { position: 'absolute', right: -SPACING.xs, bottom: 0 },
-  texts: { flex: 1 },
+  rowScrollView: { flex: 1, maxHeight: '100%' },
+  columnScrollView: { flexGrow: 0, alignSelf: 'stretch' },
   columnTexts: { gap: SPACING.md },
   headword: { fontFamily: FONT_FAMILIES.serifBold },
 });

@@ -13,8 +13,6 @@ export interface TimelineLayout {
 export const ERA_GAP_DP = SPACING.sm;
 const PORTRAIT_SLOT_HEIGHT_FRACTION = 0.23;
 const LANDSCAPE_SLOT_ASPECT_RATIO = 1.8;
-/** Share of the free height above the title in landscape. The feedback panel needs the rest. */
-const LANDSCAPE_TOP_FRACTION = 0.25;
 
 /** Puts the eras below the word card, or, in landscape, in the half that feedback leaves free. */
 export function createTimelineLayout(
@@ -27,7 +25,6 @@ export function createTimelineLayout(
   const slotHeight = isLandscape
     ? Math.min(height - titleHeight, columnWidth / LANDSCAPE_SLOT_ASPECT_RATIO)
     : Math.round(height * PORTRAIT_SLOT_HEIGHT_FRACTION);
-  const titleTop = isLandscape ? (height - titleHeight - slotHeight) * LANDSCAPE_TOP_FRACTION : 0;
   const eraListTop = isLandscape ? 0 : titleHeight + slotHeight + pageMargin;
   const eraListFrame = {
     left: width - columnWidth,
@@ -36,8 +33,8 @@ export function createTimelineLayout(
     height: height - eraListTop,
   };
   return {
-    titleFrame: { left: 0, top: titleTop, width: columnWidth, height: titleHeight },
-    slotFrame: { left: 0, top: titleTop + titleHeight, width: columnWidth, height: slotHeight },
+    titleFrame: { left: 0, top: 0, width: columnWidth, height: titleHeight },
+    slotFrame: { left: 0, top: titleHeight, width: columnWidth, height: slotHeight },
     getEraFrame: (eraId) =>
       getRowFrame(eraListFrame, ERA_IDS.indexOf(eraId), ERA_IDS.length, ERA_GAP_DP),
   };

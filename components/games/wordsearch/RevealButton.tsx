@@ -1,6 +1,7 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { BoardProps } from '@/components/games/board-props';
 import { Button } from '@/components/ui/Button';
@@ -19,7 +20,7 @@ export function RevealButton({
   const [word] = getUnansweredWords(board);
   const revealedCount = board.answers.filter(({ isCorrect }) => !isCorrect).length;
   return (
-    <DoubleTapGuard key={revealedCount}>
+    <DoubleTapGuard key={revealedCount} aria-hidden={!word} style={!word && styles.hidden}>
       <Button
         label={t('wordsearch.reveal')}
         icon={Lightbulb}
@@ -31,3 +32,5 @@ export function RevealButton({
     </DoubleTapGuard>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { opacity: 0 } });

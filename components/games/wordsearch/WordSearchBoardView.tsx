@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { BoardProps } from '@/components/games/board-props';
+import type { BoardViewProps } from '@/components/games/board-props';
 import { DragArea } from '@/components/games/shared/DragArea';
 import { MAX_READING_WIDTH_DP } from '@/constants/dimensions';
 import { useWindowClass } from '@/hooks/useWindowClass';
@@ -10,7 +10,7 @@ import type { WordSearchAction, WordSearchBoard } from '@/lib/games/wordsearch/d
 import { WordSearchContent } from './WordSearchContent';
 
 export function WordSearchBoardView(
-  props: BoardProps<WordSearchBoard, WordSearchAction>,
+  props: BoardViewProps<WordSearchBoard, WordSearchAction>,
 ): ReactElement {
   const { isLandscape } = useWindowClass();
   return (

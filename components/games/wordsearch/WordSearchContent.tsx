@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import type { BoardProps } from '@/components/games/board-props';
-import { SPACING } from '@/constants/dimensions';
+import type { BoardViewProps } from '@/components/games/board-props';
+import { MIN_TOUCH_TARGET_DP, SPACING } from '@/constants/dimensions';
+import { useEasedValue } from '@/hooks/games/useEasedValue';
 import { useGridSelection } from '@/hooks/games/useGridSelection';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import type { WordSearchAction, WordSearchBoard } from '@/lib/games/wordsearch/definition';
@@ -15,7 +17,7 @@ import { SelectionPanel } from './SelectionPanel';
 import { getCellSize } from './wordsearch-layout';
 import { WordSearchGrid } from './WordSearchGrid';
 
-interface WordSearchContentProps extends BoardProps<WordSearchBoard, WordSearchAction> {
+interface WordSearchContentProps extends BoardViewProps<WordSearchBoard, WordSearchAction> {
   size: Size;
 }
 
@@ -23,6 +25,7 @@ interface WordSearchContentProps extends BoardProps<WordSearchBoard, WordSearchA
 export function WordSearchContent({
   board,
   dispatchAction,
+  feedbackInset,
   size,
 }: WordSearchContentProps): ReactElement {
   const windowClass = useWindowClass();
@@ -30,6 +33,10 @@ export function WordSearchContent({
   const cellSize = getCellSize(size, board.grid.size, windowClass);
   const selection = useGridSelection(board.grid.size, cellSize, dispatchAction);
   const gap = isTablet ? SPACING.md : SPACING.sm;
+  // The complete board is scaled to fit above the feedback panel, which may cover the reveal button.
+  const requiredHeight = isLandscape ? size.height : size.height - MIN_TOUCH_TARGET_DP - gap;
+  const scale = useEasedValue(Math.min((size.height - feedbackInset) / requiredHeight, 1));
+  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const panel = (
     <SelectionPanel
       selectedText={readCells(board.grid, selection.selectedCells)}
@@ -37,10 +44,11 @@ export function WordSearchContent({
     />
   );
   return (
-    <View
+    <Animated.View
       style={[
-        StyleSheet.absoluteFill,
+        styles.content,
         isLandscape ? { flexDirection: 'row', gap: pageMargin } : { gap },
+        animatedStyle,
       ]}
     >
       {!isLandscape && panel}
@@ -50,8 +58,11 @@ export function WordSearchContent({
         <ClueList board={board} />
         <RevealButton board={board} dispatchAction={dispatchAction} />
       </View>
-    </View>
+    </Animated.View>
   );
 }
 
-const styles = StyleSheet.create({ controls: { flex: 1 } });
+const styles = StyleSheet.create({
+  content: { ...StyleSheet.absoluteFill, transformOrigin: 'top' },
+  controls: { flex: 1 },
+});

@@ -26,9 +26,11 @@ export function LetterButton({
   ...touchableProps
 }: LetterButtonProps): ReactElement {
   const playFeedback = useFeedback();
+  const isLetterOnly = label.length === 1;
   return (
     <Touchable
       aria-label={label}
+      accessibilityLanguage={isLetterOnly ? 'ru' : undefined}
       disabled={isDisabled}
       hitSlop={grid.gap / 2}
       pressedScale={0.9}

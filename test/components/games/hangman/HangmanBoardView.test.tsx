@@ -69,3 +69,15 @@ test('ten won rounds end with a result of 120 XP', async () => {
 
   expect(screen.getByLabelText('+120 XP')).toBeOnTheScreen();
 });
+
+test('in English a key shows the transliteration of its letter', async () => {
+  await startSpellingRound('hangman', 'вещий');
+
+  expect(getTextContent(screen.getByLabelText('Ж'))).toBe('Жzh');
+});
+
+test('an unused key is read in Russian', async () => {
+  await startSpellingRound('hangman', 'вещий');
+
+  expect(screen.getByLabelText('Ж')).toHaveProp('accessibilityLanguage', 'ru');
+});
