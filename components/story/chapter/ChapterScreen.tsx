@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { openWord } from '@/components/navigation/routes';
+import { openWord, replaceChapter } from '@/components/navigation/routes';
 import { LockedScreen } from '@/components/story/LockedScreen';
 import { Button } from '@/components/ui/Button';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
@@ -41,7 +41,7 @@ export function ChapterScreen({ chapterId }: ChapterScreenProps): ReactElement {
   }
 
   if (!isReadable) {
-    return <LockedScreen entry={chapter} />;
+    return <LockedScreen entry={chapter} onOpenChapter={replaceChapter} />;
   }
   return (
     <DoubleTapGuard style={styles.fill}>

@@ -10,15 +10,24 @@ import { splitInitial } from '@/lib/story/chapter-text';
 import { getDropCapitalLayout } from './drop-capital-layout';
 import { LinkedText, type LinkedTextProps } from './LinkedText';
 
+/** iOS takes a paragraph's line height from its first character, and an inline View has none. */
+const ZERO_WIDTH_SPACE = '\u200B';
+
 /**
  * A paragraph with a drop capital. iOS and Android clip a nested Text to the paragraph's line
  * height, so the capital has its own box and an inline spacer reserves its width.
  */
 export function OpeningParagraph({ segments, onWordPress }: LinkedTextProps): ReactElement {
   const { fontScale } = useAppearance();
-  const { capitalStyle, paragraphStyle } = getDropCapitalLayout(useLanguage(), fontScale);
-  const [capitalSize, handleCapitalLayout] = useMeasuredSize();
+  const language = useLanguage();
   const { initial, remainingSegments } = splitInitial(segments);
+  const { capitalStyle, paragraphStyle, kerning } = getDropCapitalLayout(
+    initial,
+    language,
+    fontScale,
+  );
+  const [capitalSize, handleCapitalLayout] = useMeasuredSize();
+  const spacerWidth = (capitalSize?.width ?? capitalStyle.fontSize) - kerning;
   return (
     <View style={paragraphStyle}>
       <View aria-hidden pointerEvents="none" onLayout={handleCapitalLayout} style={styles.capital}>
@@ -27,7 +36,8 @@ export function OpeningParagraph({ segments, onWordPress }: LinkedTextProps): Re
         </AppText>
       </View>
       <AppText variant="reading" aria-label={segments.map(({ text }) => text).join('')}>
-        <View style={{ width: capitalSize?.width ?? capitalStyle.fontSize, height: 1 }} />
+        {ZERO_WIDTH_SPACE}
+        <View style={{ width: spacerWidth, height: 1 }} />
         <LinkedText segments={remainingSegments} onWordPress={onWordPress} />
       </AppText>
     </View>

@@ -66,13 +66,13 @@ export function EraSummary({ era, nextChapter, xp }: EraSummaryProps): ReactElem
     >
       <Entrance delayMs={LONG_DURATION_MS}>
         <Card style={styles.card}>
-          <EraIllustration eraId={nextChapter.eraId} style={styles.illustration} />
           <View style={styles.texts}>
             <AppText variant="overline" color="rewardText">
               {t('story.completion.eraUnlocked')}
             </AppText>
             <EraHeading era={corpus.getEra(nextChapter.eraId)} />
           </View>
+          <EraIllustration eraId={nextChapter.eraId} style={styles.illustration} />
         </Card>
       </Entrance>
     </SummaryScreen>

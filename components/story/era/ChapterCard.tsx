@@ -1,9 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { openChapter } from '@/components/navigation/routes';
-import { LockedSheet } from '@/components/story/LockedSheet';
 import { StatusIcon } from '@/components/story/StatusIcon';
 import { AppText } from '@/components/ui/AppText';
 import { TouchableCard } from '@/components/ui/Card';
@@ -24,14 +23,15 @@ import type { Chapter } from '@/lib/corpus/types';
 
 interface ChapterCardProps {
   chapter: Chapter;
+  onLockedPress: (chapter: Chapter) => void;
 }
 
 const EMBLEM_SIZE_DP = 54;
 /** Below this window width divided by the font scale, the title needs the emblem's room. */
 const MIN_EMBLEM_WINDOW_WIDTH_DP = 240;
 
-/** A row of the chapter list. It opens the chapter or, if locked, says what unlocks it. */
-export function ChapterCard({ chapter }: ChapterCardProps): ReactElement {
+/** A row of the chapter list. It opens the chapter or, if locked, calls `onLockedPress`. */
+export function ChapterCard({ chapter, onLockedPress }: ChapterCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
@@ -40,7 +40,6 @@ export function ChapterCard({ chapter }: ChapterCardProps): ReactElement {
   const { width } = useWindowDimensions();
   const { fontScale } = useAppearance();
   const hasEmblem = width / fontScale >= MIN_EMBLEM_WINDOW_WIDTH_DP;
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const status = useChapterStatus(chapter.id);
   const isReadable = useIsReadable(status);
   const { steps, currentQuest } = useQuestSteps(chapter);
@@ -63,31 +62,32 @@ export function ChapterCard({ chapter }: ChapterCardProps): ReactElement {
   );
 
   return (
-    <>
-      <TouchableCard
-        aria-label={[numberText, title, statusText, ...details].join(', ')}
-        onPress={() => (isReadable ? openChapter(chapter.id) : setIsSheetOpen(true))}
-        style={[styles.card, isTablet && styles.tabletCard, currentQuest && styles.currentCard]}
-      >
-        {hasEmblem && emblem}
-        <View style={styles.texts}>
-          <AppText variant="overline" color="textMuted">{`${numberText} · ${statusText}`}</AppText>
-          <AppText variant="subheading" color={isReadable ? 'text' : 'textMuted'}>
-            {title}
-          </AppText>
-          {isTablet && (
-            <AppText variant="caption" color="textMuted">
-              {chapter.subtitle[language]}
-            </AppText>
-          )}
+    <TouchableCard
+      aria-label={[numberText, title, statusText, ...details].join(', ')}
+      onPress={() => (isReadable ? openChapter(chapter.id) : onLockedPress(chapter))}
+      style={[styles.card, isTablet && styles.tabletCard, currentQuest && styles.currentCard]}
+    >
+      {hasEmblem && emblem}
+      <View style={styles.texts}>
+        <AppText variant="overline" color="textMuted">{`${numberText} · ${statusText}`}</AppText>
+        <AppText variant="subheading" color={isReadable ? 'text' : 'textMuted'}>
+          {title}
+        </AppText>
+        {isTablet && (
           <AppText variant="caption" color="textMuted">
-            {details.join(' · ')}
+            {chapter.subtitle[language]}
           </AppText>
+        )}
+        <View style={styles.details}>
+          {details.map((detail) => (
+            <AppText key={detail} variant="caption" color="textMuted">
+              {detail}
+            </AppText>
+          ))}
         </View>
-        <StatusIcon status={status} />
-      </TouchableCard>
-      {isSheetOpen && <LockedSheet entry={chapter} onClose={() => setIsSheetOpen(false)} />}
-    </>
+      </View>
+      <StatusIcon status={status} />
+    </TouchableCard>
   );
 }
 
@@ -102,4 +102,5 @@ const useStyles = createStyleHook((palette) => ({
   tabletCard: { minHeight: 112 },
   currentCard: { padding: SPACING.md - 1, borderWidth: 2, borderColor: palette.reward },
   texts: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
 }));

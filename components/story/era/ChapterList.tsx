@@ -3,7 +3,7 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { useCurrentChapter } from '@/hooks/story/useCurrentChapter';
 import { useCorpus } from '@/hooks/useProgress';
-import type { EraId } from '@/lib/corpus/types';
+import type { Chapter, EraId } from '@/lib/corpus/types';
 
 import { ChapterCard } from './ChapterCard';
 
@@ -12,6 +12,7 @@ interface ChapterListProps {
   /** Halves the cards' width. The parent must be a wrapping row. */
   hasTwoColumns?: boolean;
   onCurrentChapterLayout: (event: LayoutChangeEvent) => void;
+  onLockedPress: (chapter: Chapter) => void;
 }
 
 /** Renders an era's chapters without a wrapper, so their positions are relative to the parent. */
@@ -19,6 +20,7 @@ export function ChapterList({
   eraId,
   hasTwoColumns = false,
   onCurrentChapterLayout,
+  onLockedPress,
 }: ChapterListProps): ReactElement[] {
   const currentChapter = useCurrentChapter();
   const eraChapters = useCorpus().getEraChapters(eraId);
@@ -31,7 +33,7 @@ export function ChapterList({
         onLayout={isCurrent ? onCurrentChapterLayout : undefined}
         style={hasTwoColumns ? styles.halfWidth : styles.fullWidth}
       >
-        <ChapterCard chapter={chapter} />
+        <ChapterCard chapter={chapter} onLockedPress={onLockedPress} />
       </View>
     );
   });

@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { openChapter } from '@/components/navigation/routes';
 import { LockedScreen } from '@/components/story/LockedScreen';
+import { LockedSheet } from '@/components/story/LockedSheet';
 import { useEraStep } from '@/hooks/story/useEraStep';
 import { useIsReadable } from '@/hooks/story/useIsReadable';
 import { useCorpus } from '@/hooks/useProgress';
 import { useWindowClass } from '@/hooks/useWindowClass';
-import type { EraId } from '@/lib/corpus/types';
+import type { Chapter, EraId } from '@/lib/corpus/types';
 
 import { LandscapeEraView } from './LandscapeEraView';
 import { PortraitEraView } from './PortraitEraView';
@@ -14,14 +16,23 @@ interface EraScreenProps {
   eraId: EraId;
 }
 
-/** The chapter list of one era. */
+/** An era's chapter list. It owns the locked chapter's sheet, because a rotation remounts the list. */
 export function EraScreen({ eraId }: EraScreenProps): ReactElement {
   const { isLandscape } = useWindowClass();
   const era = useCorpus().getEra(eraId);
   const { status } = useEraStep(era);
   const isReadable = useIsReadable(status);
+  const [lockedChapter, setLockedChapter] = useState<Chapter | null>(null);
   if (!isReadable) {
-    return <LockedScreen entry={era} />;
+    return <LockedScreen entry={era} onOpenChapter={openChapter} />;
   }
-  return isLandscape ? <LandscapeEraView era={era} /> : <PortraitEraView era={era} />;
+  const EraView = isLandscape ? LandscapeEraView : PortraitEraView;
+  return (
+    <>
+      <EraView era={era} onLockedPress={setLockedChapter} />
+      {lockedChapter && (
+        <LockedSheet entry={lockedChapter} onClose={() => setLockedChapter(null)} />
+      )}
+    </>
+  );
 }

@@ -7,17 +7,18 @@ import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/dimensions';
 import { useScrollIntoView } from '@/hooks/story/useScrollIntoView';
-import type { Era } from '@/lib/corpus/types';
+import type { Chapter, Era } from '@/lib/corpus/types';
 
 import { ChapterList } from './ChapterList';
 import { EraOverview } from './EraOverview';
 
 interface LandscapeEraViewProps {
   era: Era;
+  onLockedPress: (chapter: Chapter) => void;
 }
 
 /** The illustrated era beside its chapters. Each column scrolls on its own. */
-export function LandscapeEraView({ era }: LandscapeEraViewProps): ReactElement {
+export function LandscapeEraView({ era, onLockedPress }: LandscapeEraViewProps): ReactElement {
   const { height } = useWindowDimensions();
   const [scrollRef, handleTargetLayout] = useScrollIntoView(height * 0.6);
   return (
@@ -34,7 +35,11 @@ export function LandscapeEraView({ era }: LandscapeEraViewProps): ReactElement {
         </Card>
       </ScrollView>
       <ScrollView ref={scrollRef} style={styles.column} contentContainerStyle={styles.list}>
-        <ChapterList eraId={era.id} onCurrentChapterLayout={handleTargetLayout} />
+        <ChapterList
+          eraId={era.id}
+          onCurrentChapterLayout={handleTargetLayout}
+          onLockedPress={onLockedPress}
+        />
       </ScrollView>
     </Screen>
   );

@@ -11,9 +11,10 @@ import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { MIN_TOUCH_TARGET_DP, RADIUS, SPACING } from '@/constants/dimensions';
 import { createStyleHook } from '@/hooks/create-style-hook';
 import { useScrollIntoView } from '@/hooks/story/useScrollIntoView';
+import { useAppearance } from '@/hooks/useAppearance';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useWindowClass } from '@/hooks/useWindowClass';
-import type { Era } from '@/lib/corpus/types';
+import type { Chapter, Era } from '@/lib/corpus/types';
 
 import { ChapterList } from './ChapterList';
 import { EraHero } from './EraHero';
@@ -21,20 +22,24 @@ import { EraOverview } from './EraOverview';
 
 interface PortraitEraViewProps {
   era: Era;
+  onLockedPress: (chapter: Chapter) => void;
 }
 
-/** Room for the current chapter's card and the tab bar below it. */
+/** Room for the current chapter's card and the tab bar below it, at a font scale of 1. */
 const BOTTOM_CLEARANCE_DP = 240;
 
 /** The chapters below a full-width illustration, which a title bar replaces when it scrolls away. */
-export function PortraitEraView({ era }: PortraitEraViewProps): ReactElement {
+export function PortraitEraView({ era, onLockedPress }: PortraitEraViewProps): ReactElement {
   const styles = useStyles();
   const language = useLanguage();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { width, height } = useWindowDimensions();
   const { isTablet, pageMargin } = useWindowClass();
-  const [scrollRef, handleTargetLayout] = useScrollIntoView(height - BOTTOM_CLEARANCE_DP);
+  const { fontScale } = useAppearance();
+  const [scrollRef, handleTargetLayout] = useScrollIntoView(
+    height - BOTTOM_CLEARANCE_DP * fontScale,
+  );
   const [isHeroVisible, setIsHeroVisible] = useState(true);
 
   const heroHeight = width / ILLUSTRATION_ASPECT_RATIO + insets.top;
@@ -72,6 +77,7 @@ export function PortraitEraView({ era }: PortraitEraViewProps): ReactElement {
           eraId={era.id}
           hasTwoColumns={isTablet}
           onCurrentChapterLayout={handleTargetLayout}
+          onLockedPress={onLockedPress}
         />
       </ScrollView>
     </View>

@@ -1,8 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { openEra } from '@/components/navigation/routes';
-import { LockedSheet } from '@/components/story/LockedSheet';
 import { StatusIcon } from '@/components/story/StatusIcon';
 import { AppText } from '@/components/ui/AppText';
 import { TouchableCard } from '@/components/ui/Card';
@@ -15,18 +14,20 @@ import { useAppearance } from '@/hooks/useAppearance';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import { formatEraYears } from '@/lib/corpus/era-years';
+import type { Era } from '@/lib/corpus/types';
 import { formatPercent } from '@/lib/progress/statistics';
 import type { EraStep } from '@/lib/story/story-progress';
 
 interface EraCardProps {
   step: EraStep;
+  onLockedPress: (era: Era) => void;
 }
 
 /** Below this window width divided by the font scale, the text does not fit beside the picture. */
 const MIN_ROW_WIDTH_DP = 290;
 
-/** A collapsed era. It opens the chapter list or, if locked, says what unlocks it. */
-export function EraCard({ step }: EraCardProps): ReactElement {
+/** A collapsed era. It opens the chapter list or, if locked, calls `onLockedPress`. */
+export function EraCard({ step, onLockedPress }: EraCardProps): ReactElement {
   const { era, status, fraction } = step;
   const styles = useStyles();
   const language = useLanguage();
@@ -35,31 +36,27 @@ export function EraCard({ step }: EraCardProps): ReactElement {
   const { fontScale } = useAppearance();
   const label = useEraLabel(step);
   const isReadable = useIsReadable(status);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isRow = width / fontScale >= MIN_ROW_WIDTH_DP;
   return (
-    <>
-      <TouchableCard
-        aria-label={label}
-        onPress={() => (isReadable ? openEra(era.id) : setIsSheetOpen(true))}
-        style={[styles.card, isRow && styles.row, status === 'current' && styles.currentCard]}
-      >
-        <EraIllustration
-          eraId={era.id}
-          style={[isRow ? styles.thumbnail : styles.banner, !isReadable && styles.faded]}
-        />
-        <View style={[styles.body, isRow && styles.fill, isTablet && styles.tabletBody]}>
-          <View style={styles.fill}>
-            <AppText variant={isTablet ? 'heading' : 'subheading'}>{era.title[language]}</AppText>
-            <AppText variant="caption" color="textMuted">
-              {`${formatEraYears(era)} · ${formatPercent(fraction)}`}
-            </AppText>
-          </View>
-          <StatusIcon status={status} />
+    <TouchableCard
+      aria-label={label}
+      onPress={() => (isReadable ? openEra(era.id) : onLockedPress(era))}
+      style={[styles.card, isRow && styles.row, status === 'current' && styles.currentCard]}
+    >
+      <EraIllustration
+        eraId={era.id}
+        style={[isRow ? styles.thumbnail : styles.banner, !isReadable && styles.faded]}
+      />
+      <View style={[styles.body, isRow && styles.fill, isTablet && styles.tabletBody]}>
+        <View style={styles.fill}>
+          <AppText variant={isTablet ? 'heading' : 'subheading'}>{era.title[language]}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {`${formatEraYears(era)} · ${formatPercent(fraction)}`}
+          </AppText>
         </View>
-      </TouchableCard>
-      {isSheetOpen && <LockedSheet entry={era} onClose={() => setIsSheetOpen(false)} />}
-    </>
+        <StatusIcon status={status} />
+      </View>
+    </TouchableCard>
   );
 }
 

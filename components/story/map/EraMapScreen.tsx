@@ -1,12 +1,15 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LockedSheet } from '@/components/story/LockedSheet';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/dimensions';
 import { useCurrentChapter } from '@/hooks/story/useCurrentChapter';
 import { useScrollIntoView } from '@/hooks/story/useScrollIntoView';
+import { useAppearance } from '@/hooks/useAppearance';
 import { useCorpus, useProgress } from '@/hooks/useProgress';
 import { useWindowClass } from '@/hooks/useWindowClass';
+import type { Era } from '@/lib/corpus/types';
 import { getEraStep } from '@/lib/story/story-progress';
 
 import { CurrentEraCard } from './CurrentEraCard';
@@ -15,7 +18,11 @@ import { EraCard } from './EraCard';
 import { FinishedStoryCard } from './FinishedStoryCard';
 import { MapHeader } from './MapHeader';
 
-interface EraPathProps {
+interface EraMapProps {
+  onLockedPress: (era: Era) => void;
+}
+
+interface EraPathProps extends EraMapProps {
   /** Width of a collapsed era. The cards alternate between the left and the right edge. */
   cardWidth: `${number}%`;
   /** Replaces the collapsed card of the current era. */
@@ -25,7 +32,7 @@ interface EraPathProps {
 /** Height of one collapsed era and the path below it, which stay visible above the current era. */
 const PREVIOUS_ERA_HEIGHT_DP = { phone: 118, tablet: 144 };
 
-function EraPath({ cardWidth, currentEraCard }: EraPathProps): ReactElement[] {
+function EraPath({ cardWidth, currentEraCard, onLockedPress }: EraPathProps): ReactElement[] {
   const corpus = useCorpus();
   const chapters = useProgress((progress) => progress.chapters);
   return corpus.eras.map((era, index) => {
@@ -38,7 +45,7 @@ function EraPath({ cardWidth, currentEraCard }: EraPathProps): ReactElement[] {
           currentEraCard
         ) : (
           <View style={[styles[side], { width: cardWidth }]}>
-            <EraCard step={step} />
+            <EraCard step={step} onLockedPress={onLockedPress} />
           </View>
         )}
       </Fragment>
@@ -46,12 +53,14 @@ function EraPath({ cardWidth, currentEraCard }: EraPathProps): ReactElement[] {
   });
 }
 
-/** The Story tab: the eras as a vertical path, scrolled to the current one. */
-export function EraMapScreen(): ReactElement {
+/** The eras as a vertical path, scrolled to the current one. */
+function EraMap({ onLockedPress }: EraMapProps): ReactElement {
   const { isTablet, isLandscape, isCompactHeight } = useWindowClass();
+  const { fontScale } = useAppearance();
   const currentChapter = useCurrentChapter();
+  const isPreviousEraVisible = !isCompactHeight && fontScale <= 1;
   const [scrollRef, handleTargetLayout] = useScrollIntoView(
-    isCompactHeight ? 0 : PREVIOUS_ERA_HEIGHT_DP[isTablet ? 'tablet' : 'phone'],
+    isPreviousEraVisible ? PREVIOUS_ERA_HEIGHT_DP[isTablet ? 'tablet' : 'phone'] : 0,
   );
   const mainCard = currentChapter ? (
     <CurrentEraCard chapter={currentChapter} />
@@ -65,7 +74,7 @@ export function EraMapScreen(): ReactElement {
         <View style={styles.columns}>
           <View style={styles.mainColumn}>{mainCard}</View>
           <View style={styles.pathColumn}>
-            <EraPath cardWidth="90%" />
+            <EraPath cardWidth="90%" onLockedPress={onLockedPress} />
           </View>
         </View>
       </Screen>
@@ -79,7 +88,11 @@ export function EraMapScreen(): ReactElement {
   );
   return (
     <Screen header={<MapHeader />} scrollRef={scrollRef} contentStyle={styles.path}>
-      <EraPath cardWidth={isTablet || isLandscape ? '68%' : '92%'} currentEraCard={scrollTarget} />
+      <EraPath
+        cardWidth={isTablet || isLandscape ? '68%' : '92%'}
+        currentEraCard={scrollTarget}
+        onLockedPress={onLockedPress}
+      />
       {!currentChapter && (
         <>
           <DottedPath direction="right" isUnlocked />
@@ -87,6 +100,17 @@ export function EraMapScreen(): ReactElement {
         </>
       )}
     </Screen>
+  );
+}
+
+/** The Story tab. It owns the locked era's sheet, because a rotation can remount the cards. */
+export function EraMapScreen(): ReactElement {
+  const [lockedEra, setLockedEra] = useState<Era | null>(null);
+  return (
+    <>
+      <EraMap onLockedPress={setLockedEra} />
+      {lockedEra && <LockedSheet entry={lockedEra} onClose={() => setLockedEra(null)} />}
+    </>
   );
 }
 

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Wreath } from '@/components/progress/Wreath';
 import { EraArches } from '@/components/story/EraArches';
@@ -16,10 +17,11 @@ import { useWindowClass } from '@/hooks/useWindowClass';
 export function FinishedStoryCard(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isTablet } = useWindowClass();
+  const { isTablet, isLandscape } = useWindowClass();
   const wordCount = useCorpus().words.length;
+  const isRow = isLandscape && !isTablet;
   return (
-    <BarkPanel style={styles.panel}>
+    <BarkPanel style={[styles.panel, isRow && styles.row]}>
       {isTablet ? (
         <EraArches />
       ) : (
@@ -28,20 +30,22 @@ export function FinishedStoryCard(): ReactElement {
           caption={t('story.completion.words', { count: wordCount })}
         />
       )}
-      <AppText role="heading" variant="heading" isCentered>
-        {t('story.completion.storyTitle')}
-      </AppText>
-      <AppText isCentered>{t('story.completion.storyMessage')}</AppText>
-      <ButtonRow
-        buttons={[
-          {
-            label: t('story.toMuseum'),
-            variant: 'secondary',
-            onPress: () => router.navigate('/museum'),
-          },
-          { label: t('story.map.play'), onPress: () => router.navigate('/games') },
-        ]}
-      />
+      <View style={[styles.body, isRow && styles.fill]}>
+        <AppText role="heading" variant="heading" isCentered>
+          {t('story.completion.storyTitle')}
+        </AppText>
+        <AppText isCentered>{t('story.completion.storyMessage')}</AppText>
+        <ButtonRow
+          buttons={[
+            {
+              label: t('story.toMuseum'),
+              variant: 'secondary',
+              onPress: () => router.navigate('/museum'),
+            },
+            { label: t('story.map.play'), onPress: () => router.navigate('/games') },
+          ]}
+        />
+      </View>
     </BarkPanel>
   );
 }
@@ -51,7 +55,11 @@ const useStyles = createStyleHook((palette) => ({
     flexGrow: 1,
     justifyContent: 'center',
     gap: SPACING.md,
+    padding: SPACING.lg,
     borderWidth: 2,
     borderColor: palette.reward,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xl },
+  body: { gap: SPACING.md },
+  fill: { flex: 1 },
 }));

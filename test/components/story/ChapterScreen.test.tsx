@@ -20,6 +20,7 @@ import {
 const url = `/chapter/${firstChapter.id}`;
 const [firstQuestId, secondQuestId] = firstChapter.questIds;
 const paragraphs = parseContextText(firstChapter.contextText.en);
+const openingText = paragraphs[0].map(({ text }) => text).join('');
 const firstLinkedWord = corpus.getWord(paragraphs.flat().find((segment) => segment.wordId).wordId);
 
 function getHistoryText(chapter) {
@@ -58,13 +59,19 @@ describe('reading', () => {
   test('the screen reader speaks the opening paragraph with its first letter', async () => {
     await renderStory({ url });
 
-    expect(screen.getByLabelText(paragraphs[0].map(({ text }) => text).join(''))).toBeOnTheScreen();
+    expect(screen.getByLabelText(openingText)).toBeOnTheScreen();
+  });
+
+  test('the opening paragraph starts with a character, from which iOS takes its line height', async () => {
+    await renderStory({ url });
+
+    expect(screen.getByLabelText(openingText).children[0]).toBe('\u200B');
   });
 
   test('the history paragraph has its own heading', async () => {
     await renderStory({ url });
 
-    expect(getHeading('What really happened')).toBeOnTheScreen();
+    expect(getHeading('Historical background')).toBeOnTheScreen();
     expect(screen.getByText(getHistoryText(firstChapter))).toBeOnTheScreen();
   });
 
@@ -161,6 +168,14 @@ describe('a locked chapter', () => {
       screen.getByText(`Unlocks after the chapter “${firstChapter.title.en}”`),
     ).toBeOnTheScreen();
     expect(screen.queryByText(getHistoryText(secondChapter))).toBeNull();
+  });
+
+  test('offers the current chapter', async () => {
+    const { app } = await renderStory({ url: lockedUrl });
+
+    await pressButton('Go to your chapter');
+
+    expect(app.getPathname()).toBe(url);
   });
 
   test('is readable in dictionary mode', async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
-import { pressButton } from '@/test/support/interactions';
+import { pressButton, rotateWindow } from '@/test/support/interactions';
 
 import {
   firstChapter,
@@ -60,8 +60,11 @@ test('a finished era shows 100%', async () => {
   expect(getButton(/^Early Rus, .*, 100%, done$/)).toBeOnTheScreen();
 });
 
-test('the map scrolls to the current era', async () => {
-  await renderStory({ window: { width: 320, height: 568 } });
+test.each([
+  { condition: 'on a small phone', options: { window: { width: 320, height: 568 } } },
+  { condition: 'with large text', options: { fontScale: 2 } },
+])('the map scrolls the current era to the top $condition', async ({ options }) => {
+  await renderStory(options);
   const layout = { x: 16, y: 354, width: 288, height: 340 };
 
   fireEvent(screen.getByTestId('era-map-scroll-target'), 'layout', { nativeEvent: { layout } });
@@ -75,6 +78,15 @@ test('a locked era says what unlocks it', async () => {
   await pressButton(/^Muscovite Rus/);
 
   expect(screen.getByText('Unlocks after the era “Kievan Rus”')).toBeOnTheScreen();
+});
+
+test("a rotation keeps a locked era's sheet open", async () => {
+  await renderStory({ window: TABLET_LANDSCAPE_WINDOW });
+  await pressButton(/^Kievan Rus/);
+
+  await rotateWindow();
+
+  expect(getButton('Go to your chapter')).toBeOnTheScreen();
 });
 
 test('a locked era offers the current chapter', async () => {

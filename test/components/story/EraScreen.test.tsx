@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/test/support/interactions';
+import { pressButton, rotateWindow } from '@/test/support/interactions';
 import { corpus } from '@/test/support/shipped-corpus';
 
 import {
@@ -52,6 +52,23 @@ test('a locked chapter says what unlocks it', async () => {
   expect(
     screen.getByText(`Unlocks after the chapter “${secondChapter.title.en}”`),
   ).toBeOnTheScreen();
+});
+
+test("a rotation keeps a locked chapter's sheet open", async () => {
+  await renderStory({ url });
+  await pressButton(/^Chapter 3, /);
+
+  await rotateWindow();
+
+  expect(getButton('Go to your chapter')).toBeOnTheScreen();
+});
+
+test('a locked era offers the current chapter', async () => {
+  const { app } = await renderStory({ url: `/era/${secondEra.id}` });
+
+  await pressButton('Go to your chapter');
+
+  expect(app.getPathname()).toBe(`/chapter/${firstChapter.id}`);
 });
 
 test('a locked era shows what unlocks it instead of its chapters', async () => {

@@ -14,13 +14,13 @@ export const STORY_SCENES: Scene[] = [
       await app.openApp('/');
       await app.capture('map-fresh', app.getButton('story.map.start'));
       const sheetButton = app.getButton('story.locked.toCurrentChapter');
-      const lockedEraCard = app.getButtonWithText(lastEra.title[app.language]);
-      await app.capture('era-locked-sheet', sheetButton, lockedEraCard);
+      await app.getButtonWithText(lastEra.title[app.language]).tap();
+      await app.capture('era-locked-sheet', sheetButton);
       await app.tapButton('common.close');
       await app.getText('story.map.allChapters').tap();
       await app.capture('era-fresh', app.getButton('common.back'));
-      const lockedChapterCard = app.getButtonWithText(secondChapter.title[app.language]);
-      await app.capture('chapter-locked-sheet', sheetButton, lockedChapterCard);
+      await app.getButtonWithText(secondChapter.title[app.language]).tap();
+      await app.capture('chapter-locked-sheet', sheetButton);
       await app.tapButton('story.locked.toCurrentChapter');
       await app.capture('chapter', app.getHeading(firstChapter.title[app.language]));
       const { meaning } = corpus.getChapterWords(firstChapter.id)[2];
