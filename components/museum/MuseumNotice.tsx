@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -17,8 +17,10 @@ interface MuseumNoticeProps {
   onAction: () => void;
 }
 
-/** Below this width of the pictogram and texts, the button wraps to its own line. */
-const MIN_SUMMARY_WIDTH_DP = 175;
+/** Below this width of the texts, the button wraps to its own line. */
+const MIN_TEXT_WIDTH_DP = 124;
+/** Below this window width, the pictogram is omitted. */
+const PICTOGRAM_BREAKPOINT_DP = 360;
 
 /** A short message with one action, above or below the entries. */
 export function MuseumNotice({
@@ -31,16 +33,15 @@ export function MuseumNotice({
   const styles = useStyles();
   const palette = usePalette();
   const { fontScale } = useAppearance();
+  const hasPictogram = useWindowDimensions().width >= PICTOGRAM_BREAKPOINT_DP * fontScale;
   return (
     <View style={styles.notice}>
-      <View style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH_DP * fontScale }]}>
-        <Pictogram name={pictogram} size={34} color={palette.rewardText} />
-        <View style={styles.texts}>
-          <AppText variant="bodyBold">{title}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {message}
-          </AppText>
-        </View>
+      {hasPictogram && <Pictogram name={pictogram} size={34} color={palette.rewardText} />}
+      <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH_DP * fontScale }]}>
+        <AppText variant="bodyBold">{title}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {message}
+        </AppText>
       </View>
       <Button label={actionLabel} variant="secondary" isCompact onPress={onAction} />
     </View>
@@ -53,7 +54,7 @@ const useStyles = createStyleHook((palette) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: SPACING.sm,
+    gap: SPACING.md,
     marginBottom: TILE_GAP_DP,
     padding: SPACING.md,
     borderRadius: RADIUS.card,
@@ -61,12 +62,5 @@ const useStyles = createStyleHook((palette) => ({
     borderColor: palette.panelBorder,
     backgroundColor: palette.panel,
   },
-  summary: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-  },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 }));

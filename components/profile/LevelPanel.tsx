@@ -39,7 +39,7 @@ export function LevelPanel(): ReactElement {
           </AppText>
         </View>
         <ProgressBar fraction={fraction} label={t('common.levelProgress')} style={styles.track} />
-        <AppText variant="caption" color="textMuted">
+        <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
           {t('profile.remainingXp', { xp: nextLevelXp - xp, level: level + 1 })}
         </AppText>
       </View>

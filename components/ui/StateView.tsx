@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.lg,
   },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', columnGap: SPACING.xxl },
-  body: { width: '100%', maxWidth: 420, gap: SPACING.sm },
+  body: { width: '100%', maxWidth: 400, gap: SPACING.sm },
   errorBadge: { position: 'absolute', right: SPACING.xs, bottom: SPACING.xs },
   actions: { gap: SPACING.sm, marginTop: SPACING.sm },
 });

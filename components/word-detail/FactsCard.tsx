@@ -34,12 +34,14 @@ function FactRow({
       <AppText color="textMuted" style={styles.label}>
         {label}
       </AppText>
-      <AppText variant={variant}>{value}</AppText>
-      {transliteration !== undefined && (
-        <AppText variant="caption" color="textMuted">
-          {transliteration}
-        </AppText>
-      )}
+      <View style={styles.value}>
+        <AppText variant={variant}>{value}</AppText>
+        {transliteration !== undefined && (
+          <AppText variant="caption" color="textMuted">
+            {transliteration}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }
@@ -90,4 +92,11 @@ const useStyles = createStyleHook((palette) => ({
     borderColor: palette.border,
   },
   label: { flexGrow: 1 },
+  value: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
 }));

@@ -22,6 +22,14 @@ interface NoteEditorProps {
   onClose: () => void;
 }
 
+/** The bottom inset replaces the padding, so that the editor covers the screen's footer button. */
+const SAFE_AREA_EDGES = {
+  top: 'additive',
+  right: 'additive',
+  bottom: 'maximum',
+  left: 'additive',
+} as const;
+
 /**
  * Edits a note above the keyboard. Closing stores the text, or asks first if it cannot be stored.
  * A `Sheet` is not used: its header and footer would leave no room for the field in landscape.
@@ -52,7 +60,7 @@ export function NoteEditor({ wordId, onClose }: NoteEditorProps): ReactElement {
   return (
     <>
       <Overlay onDismiss={() => void requestClose()}>
-        <SafeAreaView pointerEvents="box-none" style={styles.container}>
+        <SafeAreaView edges={SAFE_AREA_EDGES} pointerEvents="box-none" style={styles.container}>
           <Entrance effect="slide" role="dialog" style={styles.editor}>
             <View style={styles.header}>
               <View style={styles.titles}>

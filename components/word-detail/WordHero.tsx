@@ -48,7 +48,13 @@ export function WordHero({ word, archHeight }: WordHeroProps): ReactElement {
       >
         {word.meaning[language]}
       </AppText>
-      <AppText variant="caption" color="textMuted" isCentered style={styles.caption}>
+      <AppText
+        variant="caption"
+        color="textMuted"
+        maxFontSizeMultiplier={1.6}
+        isCentered
+        style={styles.caption}
+      >
         {`${t(`common.partsOfSpeech.${word.partOfSpeech}`)} · ${era.title[language]}`}
       </AppText>
     </View>

@@ -1,10 +1,11 @@
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
-import { WordSetEmblem } from '@/components/word/WordSetEmblem';
 import { SPACING } from '@/constants/dimensions';
 import { useProgress } from '@/hooks/useProgress';
 
@@ -30,7 +31,7 @@ export function WordSetMembershipRow({ wordId }: WordSetMembershipRowProps): Rea
             ? t('sets.membership.count', { count: wordSetCount })
             : t('sets.membership.hint')
         }
-        leading={<WordSetEmblem />}
+        leading={<IconDisc icon={ListPlus} tone="reward" />}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <MembershipSheet wordId={wordId} onClose={() => setIsSheetOpen(false)} />}

@@ -9,7 +9,7 @@ import type { WordSet } from '@/lib/progress/types';
 import { getWordSetWords } from '@/lib/word-sets/word-set-rules';
 
 interface WordSetEmblemProps {
-  wordSet?: WordSet;
+  wordSet: WordSet;
 }
 
 const EMBLEM_SIZE_DP = 42;
@@ -18,7 +18,7 @@ const EMBLEM_SIZE_DP = 42;
 export function WordSetEmblem({ wordSet }: WordSetEmblemProps): ReactElement {
   const palette = usePalette();
   const corpus = useCorpus();
-  const firstWord = wordSet && getWordSetWords(wordSet, corpus)[0];
+  const firstWord = getWordSetWords(wordSet, corpus).at(0);
   if (firstWord) {
     return <EraEmblem entry={firstWord} size={EMBLEM_SIZE_DP} />;
   }

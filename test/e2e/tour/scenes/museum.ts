@@ -74,6 +74,12 @@ export const MUSEUM_SCENES: Scene[] = [
       await app.capture('note-too-long', app.getButton('word.note.done'));
       await app.tapButton('word.note.done');
       await app.capture('note-unsaved-dialog', app.getText('word.note.unsaved.title'));
+      await app.tapButton('word.note.unsaved.discard');
+      await app.tapButton('word.addFavourite');
+      await app.getButton('word.removeFavourite').waitFor();
+      await app.openApp('/museum');
+      await app.tapButton('museum.filters.favourite');
+      await app.capture('museum-longest-tile', app.getButtonWithText(longestWord.headword));
     },
   },
 ];
