@@ -28,6 +28,8 @@ interface HuntState {
   foundWordIds: string[];
   /** The card just collected, until the user closes its meaning. */
   revealedCard: HuntCard | null;
+  /** True after the first call of `startHunt`. */
+  isStarted: boolean;
   isSummaryVisible: boolean;
   /** Changes at the sensor rate, so components must not select it. */
   pose: CameraPose;
@@ -35,7 +37,7 @@ interface HuntState {
   hasSensorPose: boolean;
   /** The card in the reticle, which is the only one that can be collected. */
   lockedWordId: string | null;
-  /** Stores the hunt row. */
+  /** Stores the hunt row. Later calls do nothing. */
   startHunt: () => Promise<void>;
   setSensorPose: (pose: CameraPose) => void;
   dragView: (delta: Direction) => void;
@@ -109,12 +111,17 @@ export function createHuntStore(
       remainingCards: placeCards(wordIds, random),
       foundWordIds: [],
       revealedCard: null,
+      isStarted: false,
       isSummaryVisible: false,
       pose: sensorPose,
       hasSensorPose: false,
       lockedWordId: null,
       async startHunt() {
-        const { hunt } = get();
+        const { hunt, isStarted } = get();
+        if (isStarted) {
+          return;
+        }
+        set({ isStarted: true });
         updateView();
         await commitChange(() => ({ hunt }));
       },

@@ -5,26 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { SummaryScreen } from '@/components/progress/SummaryScreen';
 import { Wreath } from '@/components/progress/Wreath';
 import { XpTile } from '@/components/progress/XpTile';
-import { AppText } from '@/components/ui/AppText';
-import { BarkPanel } from '@/components/ui/BarkPanel';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { StatTile } from '@/components/ui/StatTile';
 import { WordSection } from '@/components/word/WordSection';
 import { useHunt } from '@/hooks/hunt/useHuntStore';
 import { useCorpus } from '@/hooks/useProgress';
 import { getHuntXp } from '@/lib/progress/hunt-rules';
-import type { ArHunt } from '@/lib/progress/types';
 import { XP_REWARDS } from '@/lib/progress/xp';
+
+import { EmptyHuntSummary } from './EmptyHuntSummary';
 
 interface HuntSummaryProps {
   onReplay: () => void;
-}
-
-function getOutcome({ status, found }: ArHunt): 'complete' | 'partial' | 'empty' {
-  if (status === 'finished') {
-    return 'complete';
-  }
-  return found > 0 ? 'partial' : 'empty';
 }
 
 export function HuntSummary({ onReplay }: HuntSummaryProps): ReactElement {
@@ -36,12 +28,24 @@ export function HuntSummary({ onReplay }: HuntSummaryProps): ReactElement {
   const gainedXp = getHuntXp(hunt);
   const wordXp = hunt.found * XP_REWARDS.huntWord;
   const bonusXp = gainedXp - wordXp;
+  const footer = (
+    <ButtonRow
+      buttons={[
+        { label: t('common.back'), variant: 'secondary', onPress: () => router.back() },
+        { label: t('result.replay'), onPress: onReplay },
+      ]}
+    />
+  );
+
+  if (hunt.found === 0) {
+    return <EmptyHuntSummary footer={footer} />;
+  }
   return (
     <SummaryScreen
       artwork={
         <Wreath value={`${hunt.found}/${hunt.target}`} caption={t('hunt.summary.wreathCaption')} />
       }
-      title={t(`hunt.summary.titles.${getOutcome(hunt)}`)}
+      title={t(`hunt.summary.titles.${hunt.status === 'finished' ? 'complete' : 'partial'}`)}
       tiles={
         <>
           <StatTile value={String(wordXp)} caption={t('hunt.summary.wordXp')} />
@@ -55,23 +59,9 @@ export function HuntSummary({ onReplay }: HuntSummaryProps): ReactElement {
       }
       xpBefore={xpBefore}
       xpAfter={xpBefore + gainedXp}
-      footer={
-        <ButtonRow
-          buttons={[
-            { label: t('common.back'), variant: 'secondary', onPress: () => router.back() },
-            { label: t('result.replay'), onPress: onReplay },
-          ]}
-        />
-      }
+      footer={footer}
     >
       <WordSection title={t('hunt.summary.words')} words={foundWordIds.map(corpus.getWord)} />
-      {hunt.found === 0 && (
-        <BarkPanel>
-          <AppText variant="reading" isCentered>
-            {t('hunt.summary.emptyTip')}
-          </AppText>
-        </BarkPanel>
-      )}
     </SummaryScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { createContext, useEffect, useState } from 'react';
+import { createContext, useState } from 'react';
 import { type ExtractState, useStore } from 'zustand';
 
 import { useProgressStore } from '@/hooks/useProgress';
@@ -9,14 +9,11 @@ import { createHuntStore, type HuntStore } from '@/store/hunt-store';
 
 export const HuntStoreContext = createContext<HuntStore | null>(null);
 
-/** Starts one hunt that lasts as long as the calling component. */
+/** Creates one hunt that lasts as long as the calling component. */
 export function useNewHunt(request: HuntRequest): HuntStore {
   const services = useServices();
   const progressStore = useProgressStore();
   const [store] = useState(() => createHuntStore(services, progressStore, request));
-  useEffect(() => {
-    void store.getState().startHunt();
-  }, [store]);
   return store;
 }
 

@@ -1,6 +1,7 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -16,19 +17,29 @@ interface CameraDeniedScreenProps {
   access: CameraAccess;
 }
 
-/** Explains the missing permission. It also offers the prompt while the system can still show it. */
+/** Explains the missing permission. It also offers the prompt while the system may still show it. */
 export function CameraDeniedScreen({ header, access }: CameraDeniedScreenProps): ReactElement {
   const { t } = useTranslation();
   const { camera } = useServices();
   const { isLandscape } = useWindowClass();
+  const isBlocked = access.status === 'blocked';
+
+  async function requestAccess(): Promise<void> {
+    const nextStatus = await access.requestPermission();
+    if (isBlocked && nextStatus === 'blocked') {
+      await camera.openSettings();
+    }
+  }
+
   const buttons: ButtonProps[] = [
     { label: t('hunt.denied.openSettings'), onPress: () => void camera.openSettings() },
   ];
-  if (access.status !== 'blocked') {
+  // Android also reports a dismissed prompt as `blocked`, and only another request clears that.
+  if (!isBlocked || Platform.OS === 'android') {
     buttons.unshift({
       label: t('hunt.denied.askAgain'),
       variant: 'secondary',
-      onPress: () => void access.requestPermission(),
+      onPress: () => void requestAccess(),
     });
   }
   useAnnouncement(t('hunt.denied.title'));

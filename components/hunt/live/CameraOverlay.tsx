@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TrackerResult } from '@/hooks/hunt/useHeadingTracker';
@@ -30,13 +30,18 @@ function VisualHint({ mode }: { mode: TrackingMode }): ReactElement | null {
   return isRevealing ? null : <HudLabel text={t(`hunt.hints.${isLocked ? 'locked' : mode}`)} />;
 }
 
-/** Everything that is drawn over the camera image. The sensors run while it is mounted. */
+/** Everything over the camera image. It starts the hunt, and the sensors run while it is mounted. */
 export function CameraOverlay({ tracker }: CameraOverlayProps): ReactElement {
   const { t } = useTranslation();
   const pose = useSharedPose();
   const mode = useSensorTracking(tracker);
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const hasTurnButtons = isScreenReaderEnabled || mode === 'manual';
+  const startHunt = useHunt((state) => state.startHunt);
+
+  useEffect(() => {
+    void startHunt();
+  }, [startHunt]);
 
   if (mode === 'starting') {
     return <Hud hint={<HudLabel text={t('hunt.hints.starting')} />} />;

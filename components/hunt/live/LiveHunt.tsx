@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EdgeOnlyBackGesture } from '@/components/navigation/EdgeOnlyBackGesture';
 import { LeaveGuard } from '@/components/navigation/LeaveGuard';
 import { PALETTES } from '@/constants/palette';
 import { useHeadingTracker } from '@/hooks/hunt/useHeadingTracker';
@@ -22,19 +23,20 @@ export function LiveHunt(): ReactElement {
   // Created above the camera, so that the heading survives a pause and a camera failure.
   const tracker = useHeadingTracker();
   const revealedCard = useHunt((state) => state.revealedCard);
-  const isFinished = useHunt((state) => state.hunt.status === 'finished');
+  const isInProgress = useHunt((state) => state.isStarted && state.hunt.status === 'active');
   const endHunt = useHunt((state) => state.endHunt);
   useWakeLock();
 
   return (
     <View style={styles.screen}>
+      <EdgeOnlyBackGesture />
       {isFocused && isAppActive && (
         <CameraGate>
           <CameraOverlay tracker={tracker} />
         </CameraGate>
       )}
       {revealedCard && <FoundWordSheet wordId={revealedCard.wordId} />}
-      {!isFinished && (
+      {isInProgress && (
         <LeaveGuard
           title={t('hunt.leave.title')}
           message={t('hunt.leave.message')}

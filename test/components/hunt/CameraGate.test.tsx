@@ -33,6 +33,25 @@ test('Retry restarts a failed camera', async () => {
   expect(screen.getByText('Turn to follow the arrow')).toBeOnTheScreen();
 });
 
+test('Back leaves without a question if the camera never started', async () => {
+  const { app } = await startHunt({ camera: { preview: 'failed' } });
+
+  await pressButton('Back');
+
+  expect(app.getPathname()).toBe('/hunt');
+});
+
+test('Back asks first if the camera failed during the hunt', async () => {
+  const { camera, setAppState } = await startHunt();
+  await setAppState('background');
+  camera.state.preview = 'failed';
+  await setAppState('active');
+
+  await pressButton('Back');
+
+  expect(screen.getByText('End the hunt?')).toBeOnTheScreen();
+});
+
 test('the camera and the sensors stop in the background', async () => {
   const { headingSource, setAppState } = await startHunt();
 

@@ -124,3 +124,9 @@ describe('with a screen reader', () => {
     expect(queryCollectButton()).toBeOnTheScreen();
   });
 });
+
+test('the full-screen back swipe is off, so that it cannot take a drag', async () => {
+  await startHunt();
+
+  expect(screen.UNSAFE_queryAllByProps({ fullScreenSwipeEnabled: false })).not.toHaveLength(0);
+});

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { advanceTime, pressButton, pressElement } from '@/test/support/interactions';
 import { corpus } from '@/test/support/shipped-corpus';
@@ -28,6 +29,48 @@ test('a first refusal offers the prompt again', async () => {
   await pressButton('Allow camera');
 
   expect(camera.state.promptCount).toBe(2);
+});
+
+test('a second refusal does not open Settings', async () => {
+  const { camera } = await openHuntTab({
+    camera: { permission: 'denied', promptResult: 'blocked' },
+  });
+
+  await pressButton('Allow camera');
+
+  expect(camera.state.openSettingsCount).toBe(0);
+});
+
+describe('a blocked permission', () => {
+  function openBlockedTab(platform: 'ios' | 'android') {
+    jest.replaceProperty(Platform, 'OS', platform);
+    return openHuntTab({ camera: { permission: 'blocked' } });
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('offers no prompt on iOS', async () => {
+    await openBlockedTab('ios');
+
+    expect(screen.queryByRole('button', { name: 'Allow camera' })).toBeNull();
+  });
+
+  test('can be granted on Android if the system prompts again', async () => {
+    const { camera } = await openBlockedTab('android');
+    jest.spyOn(camera, 'requestPermission').mockResolvedValue('granted');
+
+    await pressButton('Allow camera');
+
+    expect(screen.getByRole('button', { name: 'Start the hunt' })).toBeOnTheScreen();
+  });
+
+  test('opens Settings on Android if the request leaves it blocked', async () => {
+    const { camera } = await openBlockedTab('android');
+
+    await pressButton('Allow camera');
+
+    expect(camera.state.openSettingsCount).toBe(1);
+  });
 });
 
 test('a permission granted in Settings applies on return', async () => {

@@ -21,6 +21,16 @@ test('ending early shows the XP of the found words without the bonus', async () 
   expect(screen.getByLabelText('+15 XP')).toBeOnTheScreen();
 });
 
+test('ending without a word shows advice instead of a score', async () => {
+  await startHunt();
+
+  await pressButton('End hunt');
+  await pressButton('End now');
+
+  expect(screen.getByText(/follow the arrow/)).toBeOnTheScreen();
+  expect(screen.queryByText('0/5')).toBeNull();
+});
+
 test('a hunt that crosses a level threshold shows the banner', async () => {
   const { cards, collectCard } = await startHunt();
 
