@@ -13,6 +13,7 @@ import { EraIllustration, ILLUSTRATION_ASPECT_RATIO } from '@/components/ui/EraI
 import { SPACING } from '@/constants/dimensions';
 import { usePalette } from '@/hooks/useAppearance';
 import { useCorpus } from '@/hooks/useProgress';
+import type { Word } from '@/lib/corpus/types';
 import type { WordSet } from '@/lib/progress/types';
 import { getWordSetWords } from '@/lib/word-sets/word-set-rules';
 
