@@ -103,12 +103,14 @@ function EraMap({ onLockedPress }: EraMapProps): ReactElement {
   );
 }
 
-/** The Story tab. It owns the locked era's sheet, because a rotation can remount the cards. */
+/** The Story tab. It owns the locked era's sheet, because a rotation remounts the map. */
 export function EraMapScreen(): ReactElement {
+  const { isLandscape } = useWindowClass();
   const [lockedEra, setLockedEra] = useState<Era | null>(null);
   return (
     <>
-      <EraMap onLockedPress={setLockedEra} />
+      {/* The key makes each orientation start at the current era. */}
+      <EraMap key={isLandscape ? 'landscape' : 'portrait'} onLockedPress={setLockedEra} />
       {lockedEra && <LockedSheet entry={lockedEra} onClose={() => setLockedEra(null)} />}
     </>
   );

@@ -17,6 +17,11 @@ import {
   TABLET_LANDSCAPE_WINDOW,
 } from './fixtures';
 
+function fireCurrentEraLayout(y: number) {
+  const layout = { x: 16, y, width: 288, height: 340 };
+  fireEvent(screen.getByTestId('era-map-scroll-target'), 'layout', { nativeEvent: { layout } });
+}
+
 test('a new user sees four locked eras', async () => {
   await renderStory();
 
@@ -65,11 +70,21 @@ test.each([
   { condition: 'with large text', options: { fontScale: 2 } },
 ])('the map scrolls the current era to the top $condition', async ({ options }) => {
   await renderStory(options);
-  const layout = { x: 16, y: 354, width: 288, height: 340 };
 
-  fireEvent(screen.getByTestId('era-map-scroll-target'), 'layout', { nativeEvent: { layout } });
+  fireCurrentEraLayout(354);
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 354, animated: false });
+});
+
+test('a rotation scrolls to the current era again', async () => {
+  await renderStory({ window: { width: 320, height: 568 } });
+  fireCurrentEraLayout(354);
+  jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+  await rotateWindow();
+  fireCurrentEraLayout(354);
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 354, animated: false });
 });
 
 test('a locked era says what unlocks it', async () => {
