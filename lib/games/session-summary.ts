@@ -2,7 +2,6 @@ import type { CorpusIndex } from '@/lib/corpus/corpus-index';
 import type { Word } from '@/lib/corpus/types';
 import { findNextQuestId } from '@/lib/progress/chapter-rules';
 import type { GameSession, Progress } from '@/lib/progress/types';
-import { getLevel, XP_REWARDS } from '@/lib/progress/xp';
 
 import type { RoundAnswer } from './types';
 
@@ -69,12 +68,4 @@ export function summarizeSession(
     completedChapterId: isDone(after) && !isDone(before) ? chapterId : undefined,
     nextQuestId: findNextQuestId(corpus.getChapter(chapterId), after.chapters),
   };
-}
-
-/** Returns whether the chapter bonus, which is added last, crossed a level threshold. */
-export function isChapterBonusLevelUp({ completedChapterId, xpAfter }: SessionSummary): boolean {
-  return (
-    completedChapterId !== undefined &&
-    getLevel(xpAfter) > getLevel(xpAfter - XP_REWARDS.chapterDone)
-  );
 }

@@ -6,7 +6,6 @@ import { Wreath } from '@/components/progress/Wreath';
 import { XpTile } from '@/components/progress/XpTile';
 import { StatTile } from '@/components/ui/StatTile';
 import { WordSection } from '@/components/word/WordSection';
-import { isChapterBonusLevelUp } from '@/lib/games/session-summary';
 import { formatPercent, getAccuracy, getAccuracyGrade, getScore } from '@/lib/progress/statistics';
 
 import { ResultActions, type ResultActionsProps } from './ResultActions';
@@ -35,8 +34,7 @@ export function ResultView(props: ResultActionsProps): ReactElement {
           <XpTile gainedXp={xpAfter - xpBefore} />
         </>
       }
-      // The chapter summary, which follows, shows the banner for a level that its bonus reached.
-      xpBefore={isChapterBonusLevelUp(props.summary) ? xpAfter : xpBefore}
+      xpBefore={xpBefore}
       xpAfter={xpAfter}
       footer={<ResultActions {...props} />}
     >

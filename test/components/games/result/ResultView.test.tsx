@@ -74,11 +74,9 @@ test('a replay of the last quest still leads to the reveal of the chapter', asyn
   expect(app.getPathname()).toBe(`/chapter-complete/${quest.chapterId}`);
 });
 
-test('a level reached by the chapter bonus is shown only on the chapter summary', async () => {
+test('a level reached by the chapter bonus is shown on the result', async () => {
   await completeChapter(300);
-  expect(screen.queryByLabelText(/^New level/)).toBeNull();
 
-  await pressButton('Reveal the words');
   expect(screen.getByLabelText(/^New level 3/)).toBeOnTheScreen();
 });
 
