@@ -11,18 +11,11 @@ export interface ReachedState {
   sceneNumber: number;
   stateName: string;
   subject: Locator;
-  opener?: Locator;
 }
 
 /** Resizes the window, and waits until the state is laid out at the new size. */
-export async function showOnDevice(
-  { page, subject, opener }: ReachedState,
-  deviceName: DeviceName,
-) {
+export async function showOnDevice({ page, subject }: ReachedState, deviceName: DeviceName) {
   await emulateDevice(page, deviceName);
   await waitForStableDom(page);
-  if (opener && !(await subject.isVisible())) {
-    await opener.tap();
-  }
   await subject.waitFor();
 }

@@ -45,16 +45,14 @@ export function registerTour(inspectState: (state: ReachedState) => Promise<void
         test.describe(variant.name, { tag: [`@${area}`, `@${variant.name}`] }, () => {
           test.use({ locale: variant.language });
           test(name, async ({ page }) => {
-            const capture: SceneContext['capture'] = async (stateName, subject, opener) => {
+            const capture: SceneContext['capture'] = async (stateName, subject) => {
               const state = {
                 page,
                 variant,
                 sceneNumber: sceneIndex + 1,
                 stateName,
                 subject,
-                opener,
               };
-              await opener?.tap();
               await subject.waitFor();
               await inspectState(state);
             };

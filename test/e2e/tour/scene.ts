@@ -6,10 +6,8 @@ export interface SceneContext extends AppDriver {
   /**
    * Waits for `subject`, an element that identifies the state, and inspects the state at every
    * window size. A screenshot scrolls `subject` into view.
-   *
-   * `opener` is the control that opens the state, for an overlay that a rotation closes.
    */
-  capture: (stateName: string, subject: Locator, opener?: Locator) => Promise<void>;
+  capture: (stateName: string, subject: Locator) => Promise<void>;
 }
 
 /** A user flow that starts with an empty database and captures each state that it reaches. */
