@@ -19,6 +19,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  workers: '75%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
