@@ -4,6 +4,9 @@ const STRESS_MARKS = /[\u0300\u0301]/g;
 /** Soft hyphen, zero-width and direction marks, and byte order mark, which arrive with pasted text. */
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
 
+// Text without such a character skips Unicode normalisation, which is slow.
+const POSSIBLY_ACCENTED_CHARACTER = /[^ -~А-яё]/;
+
 const MODERN_LETTERS: Record<string, string> = { ѣ: 'е', і: 'и', ѳ: 'ф', ѵ: 'и' };
 
 export function removeInvisibleCharacters(text: string): string {
@@ -12,6 +15,9 @@ export function removeInvisibleCharacters(text: string): string {
 
 /** Removes stress marks, including those in precomposed letters such as ѐ. */
 export function removeStressMarks(text: string): string {
+  if (!POSSIBLY_ACCENTED_CHARACTER.test(text)) {
+    return text;
+  }
   return text.normalize('NFD').replace(STRESS_MARKS, '').normalize('NFC');
 }
 
