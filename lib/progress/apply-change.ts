@@ -1,4 +1,4 @@
-import type { Profile, Progress, ProgressChange } from './types';
+import type { DailyActivity, Profile, Progress, ProgressChange } from './types';
 
 export function createEmptyProgress(profile: Profile): Progress {
   return { profile, words: {}, chapters: {}, gameStats: [], activity: [], wordSets: [] };
@@ -22,6 +22,14 @@ function mergeRow<Row>(rows: readonly Row[], row: Row | undefined, key: keyof Ro
   return merged;
 }
 
+function mergeActivity(
+  days: readonly DailyActivity[],
+  day: DailyActivity | undefined,
+): readonly DailyActivity[] {
+  const isNewDay = day && !days.some(({ localDate }) => localDate === day.localDate);
+  return isNewDay ? [day, ...days] : mergeRow(days, day, 'localDate');
+}
+
 /** Returns the progress after `change`. Parts that the change omits keep their identity. */
 export function applyChange(progress: Progress, change: ProgressChange): Progress {
   const base = change.isReset ? createEmptyProgress(progress.profile) : progress;
@@ -39,7 +47,7 @@ export function applyChange(progress: Progress, change: ProgressChange): Progres
     words: words ? { ...base.words, ...indexRows(words, 'wordId') } : base.words,
     chapters: chapter ? { ...base.chapters, [chapter.chapterId]: chapter } : base.chapters,
     gameStats: mergeRow(base.gameStats, change.gameStats, 'gameType'),
-    activity: mergeRow(base.activity, change.activity, 'localDate'),
+    activity: mergeActivity(base.activity, change.activity),
     wordSets,
   };
 }

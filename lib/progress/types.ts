@@ -118,6 +118,7 @@ export interface Progress {
   words: Readonly<Record<string, WordProgress>>;
   chapters: Readonly<Record<string, ChapterProgress>>;
   gameStats: readonly GameStats[];
+  /** Newest first, so that an answer finds the current day without scanning the history. */
   activity: readonly DailyActivity[];
   /** In order of creation. */
   wordSets: readonly WordSet[];

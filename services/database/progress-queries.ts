@@ -38,7 +38,7 @@ export async function readProgress(driver: SqlDriver): Promise<Progress> {
     words: indexRows(await selectRows(driver, WORD_PROGRESS_TABLE), 'wordId'),
     chapters: indexRows(await selectRows(driver, CHAPTER_PROGRESS_TABLE), 'chapterId'),
     gameStats: await selectRows(driver, GAME_STATS_TABLE),
-    activity: await selectRows(driver, DAILY_ACTIVITY_TABLE),
+    activity: await selectRows(driver, DAILY_ACTIVITY_TABLE, 'ORDER BY rowid DESC'),
     wordSets: await selectRows(driver, WORD_SET_TABLE),
   };
 }
